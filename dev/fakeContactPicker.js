@@ -1,0 +1,5 @@
+export function createFakeContactPicker({ systemUi }) {
+  return {
+    pickContact: () => systemUi.openScreen('contactPicker'),
+  };
+}

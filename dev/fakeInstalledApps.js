@@ -1,0 +1,27 @@
+function createAppRecord({ packageName, label, iconUri = null }) {
+  return { packageName, label, iconUri };
+}
+
+export function createFakeInstalledApps({ systemUi, apps }) {
+  const installedApps = {
+    /** An app with `hasLauncherEntry: false` is found only by `getApp`. */
+    apps,
+
+    listLauncherApps: async () =>
+      installedApps.apps
+        .filter(app => app.hasLauncherEntry !== false)
+        .map(createAppRecord),
+
+    async getApp(packageName) {
+      const matchingApp = installedApps.apps.find(
+        app => app.packageName === packageName,
+      );
+      return matchingApp ? createAppRecord(matchingApp) : null;
+    },
+
+    async openNotificationSettings(packageName) {
+      systemUi.openScreen('appNotificationSettings', { packageName });
+    },
+  };
+  return installedApps;
+}

@@ -1,0 +1,10 @@
+export function createFakeLogger() {
+  const logger = {
+    errors: [],
+
+    logError(message, error) {
+      logger.errors.push({ message, error });
+    },
+  };
+  return logger;
+}

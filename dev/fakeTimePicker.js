@@ -1,0 +1,6 @@
+export function createFakeTimePicker({ systemUi }) {
+  return {
+    pickTime: ({ initialTime, is24Hour }) =>
+      systemUi.openScreen('timePicker', { initialTime, is24Hour }),
+  };
+}
