@@ -55,7 +55,7 @@ export function createFakeAdapters({
     installedApps: createFakeInstalledApps({ systemUi, apps }),
     logger: createFakeLogger(),
     notificationListener,
-    powerSettings: createFakePowerSettings({ systemUi }),
+    powerSettings: createFakePowerSettings({ eventQueue, systemUi }),
     shakeDetector: createFakeShakeDetector(),
     soundFiles: createFakeSoundFiles({ systemUi }),
     soundPlayer: createFakeSoundPlayer({ clock }),

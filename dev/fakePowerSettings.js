@@ -1,4 +1,6 @@
-export function createFakePowerSettings({ systemUi }) {
+import { flushMicrotasks } from './flushMicrotasks';
+
+export function createFakePowerSettings({ eventQueue, systemUi }) {
   const powerSettings = {
     status: { canScheduleExactAlarms: true, isBatteryRestricted: false },
 
@@ -10,6 +12,14 @@ export function createFakePowerSettings({ systemUi }) {
 
     async openBatterySettings() {
       systemUi.openScreen('battery');
+    },
+
+    async setExactAlarmsAllowed(isAllowed) {
+      powerSettings.status.canScheduleExactAlarms = isAllowed;
+      if (isAllowed) {
+        eventQueue.enqueueEvent({ type: 'scheduleInvalidated' });
+      }
+      await flushMicrotasks();
     },
   };
   return powerSettings;
