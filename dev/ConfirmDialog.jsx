@@ -1,8 +1,25 @@
 import { useEffect, useId, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Modal, Portal, Text, useTheme } from 'react-native-paper';
+import { View } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { Text } from '../src/components/Text';
+import { Touchable } from '../src/components/Touchable';
+import { createStylesHook } from '../src/hooks/useStyles';
+import { CONTROL_RADIUS, TOUCH_TARGET } from '../src/theme';
 
-function DialogContent({
+function DialogButton({ label, color, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.button} onPress={onPress}>
+      <Text variant="button" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Stands in for src/components/ConfirmDialog, whose library does not load in a browser. */
+export function ConfirmDialog({
+  isVisible,
   title,
   message,
   confirmLabel,
@@ -10,97 +27,65 @@ function DialogContent({
   onConfirm,
   onCancel,
 }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const dialogRef = useRef(null);
   const messageId = useId();
 
   useEffect(() => {
-    dialogRef.current.focus();
-  }, []);
+    dialogRef.current?.focus();
+  }, [isVisible]);
 
   return (
-    <View
-      ref={dialogRef}
-      role="alertdialog"
-      aria-modal
-      aria-label={title}
-      aria-describedby={messageId}
-      tabIndex={-1}
-      style={[
-        styles.dialog,
-        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-      ]}
+    <Modal
+      visible={isVisible}
+      onDismiss={onCancel}
+      contentContainerStyle={styles.container}
     >
-      <Text style={styles.title}>{title}</Text>
-      <Text
-        id={messageId}
-        style={[styles.message, { color: colors.onSurfaceVariant }]}
+      <View
+        ref={dialogRef}
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        aria-describedby={messageId}
+        tabIndex={-1}
+        style={styles.dialog}
       >
-        {message}
-      </Text>
-      <View style={styles.actions}>
-        <Button
-          textColor={colors.onSurface}
-          style={styles.button}
-          contentStyle={styles.buttonContent}
-          labelStyle={styles.buttonLabel}
-          onPress={onCancel}
-        >
-          {cancelLabel}
-        </Button>
-        <Button
-          textColor={colors.error}
-          style={styles.button}
-          contentStyle={styles.buttonContent}
-          labelStyle={styles.buttonLabel}
-          onPress={onConfirm}
-        >
-          {confirmLabel}
-        </Button>
+        <Text variant="barTitle" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text id={messageId} color="secondaryText">
+          {message}
+        </Text>
+        <View style={styles.actions}>
+          <DialogButton label={cancelLabel} color="accent" onPress={onCancel} />
+          <DialogButton
+            label={confirmLabel}
+            color="error"
+            onPress={onConfirm}
+          />
+        </View>
       </View>
-    </View>
+    </Modal>
   );
 }
 
-/** Stands in for src/components/ConfirmDialog, whose library does not load in a browser. */
-export function ConfirmDialog({ isVisible, ...contentProps }) {
-  // Portals stack in mount order, so mounting late keeps the dialog above an open sheet.
-  if (!isVisible) {
-    return null;
-  }
-  return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={contentProps.onCancel}
-        contentContainerStyle={styles.container}
-      >
-        <DialogContent {...contentProps} />
-      </Modal>
-    </Portal>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: { marginHorizontal: 24, borderRadius: 16 },
-  dialog: {
-    gap: 8,
-    padding: 20,
-    paddingBottom: 10,
-    borderWidth: 1,
-    borderRadius: 16,
-    outlineStyle: 'none',
+const useStyles = createStylesHook(colors => ({
+  container: {
+    marginHorizontal: 24,
+    borderRadius: 24,
+    backgroundColor: colors.card,
   },
-  title: { fontFamily: 'Inter-SemiBold', fontSize: 18, lineHeight: 24 },
-  message: { fontFamily: 'Inter-Regular', fontSize: 15, lineHeight: 22 },
+  dialog: { gap: 10, padding: 24, paddingBottom: 12, outlineStyle: 'none' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: 4,
-    marginRight: -10,
+    marginRight: -12,
   },
-  button: { borderRadius: 10 },
-  buttonContent: { minHeight: 48 },
-  buttonLabel: { fontFamily: 'Inter-SemiBold', fontSize: 15 },
-});
+  button: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 14,
+    borderRadius: CONTROL_RADIUS,
+  },
+}));

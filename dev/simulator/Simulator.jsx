@@ -1,26 +1,20 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Overlay } from './controls/Overlay';
 import { SystemDialog } from './dialogs/SystemDialog';
 import { Panel } from './panel/Panel';
 import { SimulatorContext } from './SimulatorContext';
 import { StatusBar } from './StatusBar';
-import { useMediaQuery } from './useMediaQuery';
+import { useThemeStyle } from './useThemeStyle';
 
-function useColorScheme(appStore) {
-  const appearance = useStore(appStore, state => state.settings.appearance);
-  const prefersDark = useMediaQuery('(prefers-color-scheme: dark)');
-  if (appearance === 'system') {
-    return prefersDark ? 'dark' : 'light';
-  }
-  return appearance;
-}
+const MIN_WIDE_LAYOUT_WIDTH_PX = 840;
 
 /** Renders `children`, the app, on the simulated phone. */
 export function Simulator({ device, appStore, children }) {
   const context = useMemo(() => ({ ...device, appStore }), [device, appStore]);
-  const colorScheme = useColorScheme(appStore);
-  const isWide = useMediaQuery('(min-width: 840px)');
+  const themeStyle = useThemeStyle(appStore);
+  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH_PX;
   const { dialog } = useStore(device.adapters.systemUi.dialogStore);
   const [isSheetRequested, setIsSheetRequested] = useState(false);
   const isSheetOpen = isSheetRequested && !isWide;
@@ -31,7 +25,7 @@ export function Simulator({ device, appStore, children }) {
       <div
         className="simulator"
         data-layout={isWide ? 'wide' : 'compact'}
-        data-color-scheme={colorScheme}
+        style={themeStyle}
       >
         <div className="phone">
           <StatusBar>

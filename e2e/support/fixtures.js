@@ -5,13 +5,17 @@ const test = baseTest.extend({
   /** Opens the preview as a fresh install. A console error or page error fails the test. */
   async page({ page }, provideFixture) {
     const errorMessages = [];
-    page.on('pageerror', error => errorMessages.push(error.stack));
+    // A failed module import has no stack.
+    page.on('pageerror', error =>
+      errorMessages.push(error.stack || error.message),
+    );
     page.on('console', message => {
       if (message.type() === 'error') {
         errorMessages.push(message.text());
       }
     });
     await page.goto('/');
+    expect(errorMessages).toEqual([]);
     await provideFixture(page);
     expect(errorMessages).toEqual([]);
   },

@@ -31,7 +31,7 @@
   }
 
   > small {
-    color: var(--secondary-text);
+    color: var(--secondaryText);
     font:
       12px/1.35 Inter-Regular,
       sans-serif;
@@ -50,7 +50,7 @@
   cursor: pointer;
 
   &:hover {
-    background: var(--selected);
+    background: var(--accentFill);
   }
 
   &:active {
@@ -59,11 +59,11 @@
 
   &[data-variant='primary'] {
     background: var(--primary);
-    color: #ffffff;
+    color: var(--onPrimary);
   }
 
   &[data-variant='secondary'] {
-    border-color: var(--field-border);
+    border-color: var(--fieldBorder);
   }
 
   &[data-variant='text'] {
@@ -87,7 +87,7 @@
   min-width: 0;
 
   label {
-    color: var(--secondary-text);
+    color: var(--secondaryText);
     font-size: 12px;
   }
 
@@ -97,7 +97,7 @@
     min-width: 0;
     height: 38px;
     padding: 0 10px;
-    border: 1px solid var(--field-border);
+    border: 1px solid var(--fieldBorder);
     border-radius: 10px;
     background: var(--background);
     color: var(--text);
@@ -113,7 +113,7 @@
   }
 
   input::placeholder {
-    color: var(--secondary-text);
+    color: var(--secondaryText);
   }
 }
 
@@ -167,7 +167,7 @@
     padding: 3px;
     border-radius: 12px;
     appearance: none;
-    background: var(--field-border);
+    background: var(--fieldBorder);
     cursor: inherit;
 
     &::before {
@@ -175,7 +175,7 @@
       width: 18px;
       height: 18px;
       border-radius: 50%;
-      background: #ffffff;
+      background: var(--onPrimary);
       content: '';
     }
 
@@ -231,12 +231,12 @@
   width: 44px;
   height: 44px;
   border-radius: 50%;
-  background: var(--warning-fill);
+  background: var(--warningFill);
   color: var(--warning);
   font-size: 22px;
 
   &[data-state='active'] {
     background: var(--primary);
-    color: #ffffff;
+    color: var(--onPrimary);
   }
 }

@@ -31,7 +31,7 @@
   display: flex;
   align-items: center;
   gap: 6px;
-  color: var(--secondary-text);
+  color: var(--secondaryText);
   font:
     11px Inter-Bold,
     sans-serif;
@@ -45,7 +45,7 @@
 }
 
 .dialog-description {
-  color: var(--secondary-text);
+  color: var(--secondaryText);
   line-height: 1.45;
   overflow-wrap: anywhere;
 }
@@ -90,7 +90,7 @@
   > .icon {
     padding: 8px;
     border-radius: 50%;
-    background: var(--selected);
+    background: var(--accentFill);
     color: var(--accent);
     font-size: 20px;
   }

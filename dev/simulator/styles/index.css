@@ -1,5 +1,4 @@
 @import './fonts.css';
-@import './tokens.css';
 @import './layout.css';
 @import './controls.css';
 @import './panel.css';

@@ -9,7 +9,7 @@ body {
   align-items: center;
   justify-content: center;
   gap: 28px;
-  background: var(--page);
+  background: light-dark(#cbd5e1, #020617);
 }
 
 /* No rule may reach into <main>: the app has to look as it does on a phone. */
@@ -109,7 +109,7 @@ body {
     padding: 0 10px 0 8px;
     border-radius: 12px;
     background: var(--primary);
-    color: #ffffff;
+    color: var(--onPrimary);
     font:
       12px Inter-Medium,
       sans-serif;
@@ -192,5 +192,5 @@ body {
 .overlay-backdrop {
   position: absolute;
   inset: 0;
-  background: rgb(2 6 23 / 70%);
+  background: var(--backdrop);
 }

@@ -43,7 +43,7 @@
   align-items: baseline;
   justify-content: space-between;
   column-gap: 8px;
-  color: var(--secondary-text);
+  color: var(--secondaryText);
   font-size: 12px;
   font-variant-numeric: tabular-nums;
 
@@ -83,7 +83,7 @@
   }
 
   time {
-    color: var(--secondary-text);
+    color: var(--secondaryText);
     font-size: 12px;
     font-variant-numeric: tabular-nums;
   }
