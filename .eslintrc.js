@@ -63,6 +63,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  globals: { performance: 'readonly' },
   ignorePatterns: ['android/', 'coverage/', 'playwright-report/'],
   overrides: [
     {
