@@ -1,0 +1,44 @@
+import { isMuted } from '../../domain/mute';
+import { formatClockTime } from '../../domain/timeFormat';
+
+/** Keeps the home-screen widget current and handles its taps. */
+export function startWidget({ adapters, store, dispatcher, i18n }) {
+  const { widget, clock } = adapters;
+
+  function getWidgetState({ entitlement, mute }) {
+    if (!entitlement.premium) {
+      return 'locked';
+    }
+    return isMuted(mute, clock.getTime()) ? 'muted' : 'active';
+  }
+
+  function getContent() {
+    const { mute, is24HourFormat } = store.getState();
+    const state = getWidgetState(store.getState());
+    const subtitle =
+      state === 'muted' && mute.until !== null
+        ? i18n.t('widget.content.mutedUntil', {
+            time: formatClockTime(mute.until, is24HourFormat),
+          })
+        : i18n.t(`widget.content.${state}.subtitle`);
+    return { state, title: i18n.t(`widget.content.${state}.title`), subtitle };
+  }
+
+  dispatcher.addStateHandler(
+    state => [
+      state.mute,
+      state.entitlement.premium,
+      state.language,
+      state.is24HourFormat,
+    ],
+    () => widget.setContent(getContent()),
+  );
+  dispatcher.addEventHandler(['widgetTapped'], () => {
+    const { entitlement, toggleMute } = store.getState();
+    if (entitlement.premium) {
+      toggleMute();
+    }
+  });
+
+  return { requestPin: () => widget.requestPin() };
+}
