@@ -1,0 +1,61 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { filterHistory, groupHistoryByDay } from '../../domain/history';
+import { useStore } from '../../hooks/useRuntime';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { EventRow } from './EventRow';
+import { EventSheet } from './EventSheet';
+import { HistoryHeader } from './HistoryHeader';
+
+const NO_FILTER = { outcome: null, packageName: null };
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const { formatDay } = useTimeFormat();
+  const history = useStore(state => state.history);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [selectedEvent, setSelectedEvent] = useState(null);
+  const days = useMemo(() => groupHistoryByDay(history), [history]);
+
+  return (
+    <Screen
+      header={<HistoryHeader filter={filter} onFilterChange={setFilter} />}
+    >
+      {history.length === 0 ? (
+        <EmptyState
+          icon="history"
+          title={t('history.empty.title')}
+          message={t('history.empty.message')}
+        />
+      ) : (
+        <CardList
+          sections={days.map(({ dayStart, events }) => ({
+            key: String(dayStart),
+            title: formatDay(dayStart),
+            data: filterHistory(events, filter),
+          }))}
+          renderRow={event => (
+            <EventRow event={event} onSelect={setSelectedEvent} />
+          )}
+          emptyState={
+            <EmptyState
+              icon="filter-off-outline"
+              title={t('history.noMatch.title')}
+              actionLabel={t('history.noMatch.action')}
+              onAction={() => setFilter(NO_FILTER)}
+            />
+          }
+        />
+      )}
+      {selectedEvent && (
+        <EventSheet
+          event={selectedEvent}
+          onClose={() => setSelectedEvent(null)}
+        />
+      )}
+    </Screen>
+  );
+}

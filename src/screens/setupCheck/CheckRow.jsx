@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { useServices, useStore } from '../../hooks/useRuntime';
+import { useTask } from '../../hooks/useTask';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { StatusIcon } from './StatusIcon';
+
+function FixButton({ checkId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { access, power } = useServices();
+  const openWatchSetup = () => navigation.navigate('WatchSetup');
+  const fixesByCheckId = {
+    access: access.openAccessSettings,
+    listener: access.reconnectListener,
+    exactAlarms: power.openExactAlarmSettings,
+    battery: power.openBatterySettings,
+    watchConnection: openWatchSetup,
+    companionApp: openWatchSetup,
+  };
+  const [startFix, isFixing] = useTask(fixesByCheckId[checkId]);
+  return (
+    <Button
+      variant="link"
+      label={t('common.fix')}
+      aria-label={`${t('common.fix')}: ${t(`setupCheck.checks.${checkId}.title`)}`}
+      isBusy={isFixing}
+      onPress={startFix}
+    />
+  );
+}
+
+export function CheckRow({ check: { id, isPassing } }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useTimeFormat();
+  const lastNotificationTime = useStore(state =>
+    id === 'listener' && isPassing ? state.lastNotificationTime : null,
+  );
+  return (
+    <Row
+      leading={<StatusIcon isPassing={isPassing} />}
+      title={t(`setupCheck.checks.${id}.title`)}
+      subtitle={
+        lastNotificationTime === null
+          ? t(`setupCheck.checks.${id}.${isPassing ? 'passing' : 'failing'}`)
+          : t('setupCheck.lastNotification', {
+              time: formatDayAndTime(lastNotificationTime),
+            })
+      }
+      trailing={!isPassing && <FixButton checkId={id} />}
+    />
+  );
+}
