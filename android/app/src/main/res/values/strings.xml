@@ -1,5 +1,4 @@
 <resources>
-    <string name="app_name" translatable="false">Thrum</string>
     <string name="widget_name">Mute</string>
     <string name="widget_description">Mute or unmute your custom vibrations with one tap.</string>
     <string name="widget_preview_title">Thrum is on</string>

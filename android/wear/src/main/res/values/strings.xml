@@ -1,5 +1,4 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
-    <string name="app_name" translatable="false">Thrum</string>
     <string name="sound_notification_title">Notification sound</string>
 </resources>
