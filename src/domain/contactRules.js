@@ -42,11 +42,12 @@ function findContactRuleByNumber(contactRules, number) {
 
 /** `number` matched no rule, so a namesake whose rule has a number is someone else. */
 function findContactRuleByName(contactRules, name, number) {
-  if (!name) {
+  const foldedName = foldCase(name ?? '');
+  if (foldedName === '') {
     return null;
   }
   const { entriesByName } = indexContactRules(contactRules);
-  const entries = entriesByName.get(foldCase(name)) ?? [];
+  const entries = entriesByName.get(foldedName) ?? [];
   return (
     entries.find(entry => number === null || entry.number === null)?.rule ??
     null

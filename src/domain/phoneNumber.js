@@ -2,14 +2,29 @@
 const MIN_SUBSCRIBER_DIGIT_COUNT = 7;
 // Digits before these can be a trunk prefix in one format and a country code in the other.
 const MAX_COMPARED_DIGIT_COUNT = 10;
+// An extension, a dialing pause, or a sender id such as `N26`.
+const END_OF_NUMBER = /[a-z,;#]/i;
 
-/** Returns `{ digits, isInternational }` without leading zeros, or null when `text` has no number. */
+function toDialString(text) {
+  const [number] = text.split(END_OF_NUMBER, 1);
+  return number.replace('(0)', '').replace(/[^\d+]/g, '');
+}
+
+/** Mobile numbers of Mexico and Argentina are written both with and without this digit. */
+function removeMobilePrefix(dialString) {
+  return dialString.replace('+521', '+52').replace('+549', '+54');
+}
+
+/**
+ * Returns `{ digits, isInternational }` without leading zeros, or null when `text` has
+ * no number. Only `+` counts as international: exit codes such as 00 and 0011 overlap.
+ */
 export function parsePhoneNumber(text) {
-  const dialString = text.replace('(0)', '').replace(/[^\d+]/g, '');
+  const dialString = removeMobilePrefix(toDialString(text));
   const digits = dialString.replace(/\D/g, '').replace(/^0+/, '');
   return digits === ''
     ? null
-    : { digits, isInternational: /^(\+|00)/.test(dialString) };
+    : { digits, isInternational: dialString.startsWith('+') };
 }
 
 /** Returns a key that is equal for all formats of one number. */

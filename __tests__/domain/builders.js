@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { appRuleSchema, contactRuleSchema } from '../../src/domain/schemas';
+import { DEFAULT_STORED_STATE } from '../../src/domain/storedSlices';
+import { chatNotification } from '../../test/testData';
+
+export const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 500 };
+
+export const HUGE_TEXT_LENGTH = 5 * 1024 * 1024;
+
+/** Returns a premium state with access granted. Rules and settings can be partial. */
+export function createState({
+  appRules = [],
+  contactRules = [],
+  settings = {},
+  ...slices
+} = {}) {
+  return {
+    ...DEFAULT_STORED_STATE,
+    isAccessGranted: true,
+    entitlement: { premium: true },
+    appRules: appRules.map(rule => v.parse(appRuleSchema, rule)),
+    contactRules: contactRules.map(rule => v.parse(contactRuleSchema, rule)),
+    settings: { ...DEFAULT_STORED_STATE.settings, ...settings },
+    ...slices,
+  };
+}
+
+export function createNotification(fields) {
+  return {
+    ...chatNotification,
+    personUri: null,
+    postedAt: 1,
+    groupKey: null,
+    messages: [],
+    isGroupSummary: false,
+    isOngoing: false,
+    onlyAlertOnce: false,
+    hasProgress: false,
+    isMedia: false,
+    isRingingCall: false,
+    isSilent: false,
+    bypassesDnd: false,
+    ...fields,
+  };
+}
