@@ -64,15 +64,35 @@ export function resetMissingReferences(
   };
 }
 
-export function countPatternUses(
-  { appRules, contactRules, settings, chime },
-  patternId,
-) {
+/** Returns `{ path, patternId }` for each field that names a pattern. */
+function listPatternReferences({ appRules, contactRules, settings, chime }) {
+  const listRuleReferences = (sliceName, rules) =>
+    rules.map(({ patternId }, index) => ({
+      path: `${sliceName}.${index}.patternId`,
+      patternId,
+    }));
+  const { globalPatternId, disconnectPatternId } = settings;
   return [
-    ...[...appRules, ...contactRules, chime].map(rule => rule.patternId),
-    settings.globalPatternId,
-    settings.disconnectPatternId,
-  ].filter(usedId => usedId === patternId).length;
+    ...listRuleReferences('appRules', appRules),
+    ...listRuleReferences('contactRules', contactRules),
+    { path: 'settings.globalPatternId', patternId: globalPatternId },
+    { path: 'settings.disconnectPatternId', patternId: disconnectPatternId },
+    { path: 'chime.patternId', patternId: chime.patternId },
+  ].filter(({ patternId }) => patternId !== null);
+}
+
+/** Returns the dotted path of the first field that names a pattern which `state` lacks, or null. */
+export function findMissingPatternPath(state) {
+  const reference = listPatternReferences(state).find(
+    ({ patternId }) => findPattern(state.customPatterns, patternId) === null,
+  );
+  return reference?.path ?? null;
+}
+
+export function countPatternUses(state, patternId) {
+  return listPatternReferences(state).filter(
+    reference => reference.patternId === patternId,
+  ).length;
 }
 
 export function countSoundUses({ appRules, contactRules }, soundId) {

@@ -40,10 +40,19 @@ export function createIntegerSchema(range) {
   return v.pipe(createNumberSchema(range), v.integer());
 }
 
+function createTextSchema(maxLength) {
+  return v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(maxLength));
+}
+
 /** An absent field is null. Like every default here, this lets older records open. */
 function defaultToNull(schema) {
   return v.nullish(schema, null);
 }
+
+/** `v.object` also accepts an array, and would give each field its default. */
+export const plainObjectSchema = v.custom(
+  input => typeof input === 'object' && input !== null && !Array.isArray(input),
+);
 
 const idSchema = v.pipe(v.string(), v.nonEmpty());
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
@@ -66,9 +75,7 @@ export const appRuleSchema = v.object({
   blocked: v.optional(v.boolean(), false),
   keywords: v.optional(
     v.pipe(
-      v.array(
-        v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_KEYWORD_LENGTH)),
-      ),
+      v.array(createTextSchema(MAX_KEYWORD_LENGTH)),
       v.maxLength(MAX_KEYWORD_COUNT),
     ),
     [],
@@ -90,12 +97,7 @@ export const customPatternSchema = v.object({
     idSchema,
     v.check(id => !isPresetId(id)),
   ),
-  name: v.pipe(
-    v.string(),
-    v.trim(),
-    v.nonEmpty(),
-    v.maxLength(MAX_PATTERN_NAME_LENGTH),
-  ),
+  name: createTextSchema(MAX_PATTERN_NAME_LENGTH),
   segments: v.pipe(
     v.array(countSchema),
     v.check(segments => findSegmentsError(segments) === null),

@@ -32,7 +32,7 @@ function defineObjectSlice(schema) {
   const defaultValue = v.parse(schema, {});
   return {
     defaultValue,
-    containerSchema: v.looseObject({}),
+    containerSchema: schemas.plainObjectSchema,
     validate(fields) {
       const { success, output, issues = [] } = v.safeParse(schema, fields);
       const resetFields = issues
