@@ -47,9 +47,11 @@ export function applyAppRuleChanges(appRules, { packageName, label }, changes) {
   if (changes.blocked) {
     rule.enabled = false;
   }
-  const isFirstUse = !hasPatternOrSound(previousRule);
-  if (rule.enabled && (isFirstUse || rule.soundId === null)) {
-    rule.patternId ??= pickLeastUsedPresetId(listEnabledAppRules(appRules));
+  // A rule starts with a pattern, and can drop it only while it has a sound.
+  const canBeSoundOnly =
+    hasPatternOrSound(previousRule) && rule.soundId !== null;
+  if (rule.enabled && rule.patternId === null && !canBeSoundOnly) {
+    rule.patternId = pickLeastUsedPresetId(listEnabledAppRules(appRules));
   }
   return upsertRecord(appRules, 'packageName', v.parse(appRuleSchema, rule));
 }

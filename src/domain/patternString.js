@@ -16,6 +16,7 @@ function findSyntaxError(values) {
 
 /** Parses digits separated by commas. Returns `{ segments, error }`, one of them null. */
 export function parsePatternString(text) {
+  // One value past the limit is enough to refuse a text of any length.
   const values = text
     .split(',', MAX_SEGMENT_COUNT + 1)
     .map(value => value.trim());

@@ -1,4 +1,4 @@
-export const MIN_SEGMENT_COUNT = 2;
+const MIN_SEGMENT_COUNT = 2;
 export const MAX_SEGMENT_COUNT = 64;
 export const MAX_SEGMENT_MS = 10000;
 export const MAX_PATTERN_MS = 30000;

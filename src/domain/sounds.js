@@ -1,6 +1,6 @@
 import builtInSounds from './builtInSounds.json';
 
-export const MAX_SOUND_DURATION_MS = 30000;
+const MAX_SOUND_DURATION_MS = 30000;
 export const MAX_SOUND_SIZE_BYTES = 2 * 1024 * 1024;
 
 export const BUILT_IN_SOUNDS = builtInSounds.map(sound => ({
@@ -17,17 +17,18 @@ export function getSoundDurationMs(uploadedSounds, soundId) {
   return findSound(uploadedSounds, soundId)?.durationMs ?? 0;
 }
 
-/** Returns why a picked file cannot be uploaded, or null. */
+/** Returns why a picked file cannot be uploaded, or null. `durationMs` is null when unknown. */
 export function findUploadError({ sizeBytes, durationMs }) {
-  if (durationMs === null || durationMs === 0) {
-    return sizeBytes > MAX_SOUND_SIZE_BYTES ? 'tooLarge' : 'notAudio';
-  }
   if (durationMs > MAX_SOUND_DURATION_MS) {
     return 'tooLong';
   }
-  return sizeBytes > MAX_SOUND_SIZE_BYTES ? 'tooLarge' : null;
+  if (sizeBytes > MAX_SOUND_SIZE_BYTES) {
+    return 'tooLarge';
+  }
+  return durationMs > 0 ? null : 'notAudio';
 }
 
+/** Digits alone, as in `Memo 14.30`, are not an extension. */
 export function removeFileExtension(fileName) {
-  return fileName.replace(/(.)\.\w{2,4}$/, '$1');
+  return fileName.replace(/(.)\.(?!\d+$)\w{2,4}$/, '$1');
 }

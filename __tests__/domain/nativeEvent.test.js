@@ -1,0 +1,30 @@
+import { parseNativeEvent } from '../../src/domain/nativeEvent';
+import { createNotification } from './builders';
+
+function createPostedEvent(fields) {
+  return {
+    type: 'notificationPosted',
+    monotonicTime: 1,
+    notification: createNotification(fields),
+  };
+}
+
+it('reads an absent eventTime as 0', () => {
+  const event = parseNativeEvent(createPostedEvent({ eventTime: null }));
+
+  expect(event.notification.eventTime).toBe(0);
+});
+
+it('names an invalid field without its value', () => {
+  const event = createPostedEvent({ text: 481516 });
+
+  expect(() => parseNativeEvent(event)).toThrow(
+    new Error('Native event has invalid notification.text'),
+  );
+});
+
+it('refuses an unknown type', () => {
+  expect(() => parseNativeEvent({ type: 'other', monotonicTime: 1 })).toThrow(
+    'invalid type',
+  );
+});
