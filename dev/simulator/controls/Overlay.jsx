@@ -12,8 +12,6 @@ export function Overlay({ placement, onDismiss, children }) {
 
   function handleKeyDown(event) {
     if (event.key === 'Escape') {
-      // The app behind the overlay must not receive it as the back button.
-      event.stopPropagation();
       onDismiss();
     }
   }

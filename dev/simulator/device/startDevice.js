@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 import { createFakeAdapters } from '../../createFakeAdapters';
 import { SAMPLE_APPS } from '../../sampleData/sampleApps';
 import { drawAppIcon } from '../iconFont';
-import { bindBackButton } from './bindBackButton';
 import { createBrowserStorage } from './browserStorage';
 import { createDialogSystemUi } from './createDialogSystemUi';
 import {
@@ -75,7 +74,6 @@ export async function startDevice() {
   }
 
   deviceStore.subscribe(browserStorage.writeDeviceState);
-  bindBackButton();
 
   return {
     adapters,
