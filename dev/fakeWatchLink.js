@@ -21,7 +21,7 @@ export function createFakeWatchLink({ clock, eventQueue, systemUi }) {
   }
 
   function handleVibrateMessage(message, watchTime) {
-    if (watchTime > message.expiresAt) {
+    if (watchTime >= message.expiresAt) {
       return { result: 'expired' };
     }
     if (message.respectSleepMode && watchLink.isSleepModeActive) {
