@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { parseNativeEvent } from '../domain/nativeEvent';
 
 /**
@@ -9,6 +8,7 @@ import { parseNativeEvent } from '../domain/nativeEvent';
 export function createDispatcher({ adapters, store, persistence }) {
   const { eventQueue, appLifecycle, logger } = adapters;
   const handlersByType = new Map();
+  const stateHandlers = [];
 
   async function runLoggingErrors(description, task) {
     try {
@@ -24,18 +24,20 @@ export function createDispatcher({ adapters, store, persistence }) {
     }
   }
 
-  /** Calls `handler` once started, and whenever `selectValue(state)` changes shallowly. */
-  function addStateHandler(selectValue, handler) {
-    addEventHandler(['runtimeStarted'], () => {
-      let selectedValue = selectValue(store.getState());
-      store.subscribe(() => {
-        const previousValue = selectedValue;
-        selectedValue = selectValue(store.getState());
-        if (!shallow(selectedValue, previousValue)) {
-          runLoggingErrors('Handling a state change', handler);
-        }
-      });
-      return handler();
+  /** Calls `handler` once started, and whenever an element of `selectValues(state)` changes. */
+  function addStateHandler(selectValues, handler) {
+    stateHandlers.push({ selectValues, handler });
+    addEventHandler(['runtimeStarted'], handler);
+  }
+
+  function subscribeToState({ selectValues, handler }) {
+    let values = selectValues(store.getState());
+    store.subscribe(() => {
+      const previousValues = values;
+      values = selectValues(store.getState());
+      if (values.some((value, index) => value !== previousValues[index])) {
+        runLoggingErrors('Handling a state change', handler);
+      }
     });
   }
 
@@ -59,6 +61,10 @@ export function createDispatcher({ adapters, store, persistence }) {
 
   function drainEventQueue() {
     return runLoggingErrors('Draining the event queue', async () => {
+      // Without this retry, an unread rule would lose the events that follow.
+      if (store.getState().hasStorageReadError) {
+        await persistence.flushChanges();
+      }
       for (const event of await eventQueue.drainEvents()) {
         runLoggingErrors('Dispatching a native event', () =>
           dispatchNativeEvent(event),
@@ -69,6 +75,7 @@ export function createDispatcher({ adapters, store, persistence }) {
 
   /** Subscribes before it drains, so no event is missed, and starts queued alerts first. */
   async function startDispatching() {
+    stateHandlers.forEach(subscribeToState);
     eventQueue.subscribe(drainEventQueue);
     await drainEventQueue();
     dispatchEvent({ type: 'runtimeStarted' });

@@ -22,13 +22,13 @@ export function startPersistence({ adapters, store }) {
       const text = await storage.getItem(key);
       const { value, isIntact } = decodeSlice(sliceName, text);
       storedValues.set(sliceName, isIntact ? value : INVALID_VALUE);
-      store.setState(state => ({
-        [sliceName]: mergeSlice(sliceName, value, state[sliceName]),
-      }));
       if (!isIntact) {
         recoveryEntries[`${key}.recovery.${clock.getTime()}`] = text;
         store.setState({ recoveryNotice: { isVisible: true } });
       }
+      store.setState(state => ({
+        [sliceName]: mergeSlice(sliceName, value, state[sliceName]),
+      }));
     } catch (error) {
       logger.logError(`Reading storage key ${key} failed`, error);
     }

@@ -54,7 +54,10 @@ export function startScheduler({ adapters, store, dispatcher }) {
     runDueTasksAfter(waitMs, latestWaitId);
   }
 
-  dispatcher.addStateHandler(getEarliestDeadline, scheduleWakeUp);
+  dispatcher.addStateHandler(
+    state => [getEarliestDeadline(state)],
+    scheduleWakeUp,
+  );
   dispatcher.addEventHandler(
     ['runtimeStarted', 'appResumed', 'alarmFired', 'scheduleInvalidated'],
     runDueTasks,

@@ -18,7 +18,6 @@ import { startWidget } from './features/widget';
 import { startPersistence } from './persistence';
 import { createAlertDelivery } from './pipeline/alertDelivery';
 import { startNotificationPipeline } from './pipeline/notificationPipeline';
-import { createNotificationTracker } from './pipeline/notificationTracker';
 import { createManualPlayback } from './playback/manualPlayback';
 import { createPlaybackQueue } from './playback/playbackQueue';
 import { startScheduler } from './scheduler';
@@ -41,13 +40,7 @@ function createContext(adapters) {
     dispatcher,
     watchClient,
     playbackQueue,
-    deliverAlert: createAlertDelivery({
-      adapters,
-      store,
-      watchClient,
-      playbackQueue,
-    }),
-    tracker: createNotificationTracker(store),
+    ...createAlertDelivery({ adapters, store, watchClient, playbackQueue }),
     scheduler: startScheduler({ adapters, store, dispatcher }),
     i18n: startLocalization({ adapters, store, dispatcher }),
   };

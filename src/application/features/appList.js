@@ -34,7 +34,9 @@ export function startAppList({ adapters, store, dispatcher }) {
       }
     } catch (error) {
       logger.logError('Listing installed apps failed', error);
-      store.setState({ appsStatus: 'failed' });
+      if (latestRequest === request) {
+        store.setState({ appsStatus: 'failed' });
+      }
     }
   }
 

@@ -19,6 +19,7 @@ export function createAutomationCommands({
 }) {
   const { muteAlerts, unmuteAlerts, toggleMute, updateAppRule } =
     store.getState();
+  const lookupsByPackageName = new Map();
 
   function listNamedPatterns() {
     const presets = PRESET_PATTERNS.map(({ id }) => ({
@@ -28,11 +29,22 @@ export function createAutomationCommands({
     return [...presets, ...store.getState().customPatterns];
   }
 
+  /** Commands for one app share its lookup, so that they apply in the order in which they arrived. */
+  function lookUpApp(packageName) {
+    if (!lookupsByPackageName.has(packageName)) {
+      const lookup = adapters.installedApps
+        .getApp(packageName)
+        .finally(() => lookupsByPackageName.delete(packageName));
+      lookupsByPackageName.set(packageName, lookup);
+    }
+    return lookupsByPackageName.get(packageName);
+  }
+
   async function updateRule(extras, changes) {
     const packageName = extras.package?.trim() ?? '';
     const app =
       findAppRule(store.getState().appRules, packageName) ??
-      (await adapters.installedApps.getApp(packageName));
+      (await lookUpApp(packageName));
     if (app === null) {
       throw new CommandRefusal('unknownApp');
     }

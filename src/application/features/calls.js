@@ -5,27 +5,14 @@ import { getSoundDurationMs } from '../../domain/sounds';
 const RING_GAP_MS = 1000;
 const MAX_RINGING_MS = 60000;
 
-/** Awaits `output`, and calls `stopOutput` if the call ends first. */
-async function stopOnCallEnd(callSignal, output, stopOutput) {
-  if (callSignal.aborted) {
-    stopOutput();
-  }
-  callSignal.addEventListener('abort', stopOutput);
-  try {
-    await output;
-  } finally {
-    callSignal.removeEventListener('abort', stopOutput);
-  }
-}
-
 export function createCalls(context, { speech }) {
-  const { adapters, store, tracker, playbackQueue, deliverAlert } = context;
+  const { adapters, store, playbackQueue } = context;
   const { clock } = adapters;
 
-  /** Repeats `firstRing`, which has just started, until a ring is suppressed or the limit is reached. */
+  /** Repeats `firstRing`, which has just started, until a ring does not play or the limit is reached. */
   async function repeatRing(firstRing) {
     const startTime = clock.getMonotonicTime();
-    const { soundId } = firstRing;
+    const { soundId, callSignal } = firstRing;
     const soundDurationMs = getSoundDurationMs(
       store.getState().uploadedSounds,
       soundId,
@@ -37,8 +24,7 @@ export function createCalls(context, { speech }) {
       await clock.sleep(RING_GAP_MS);
       const now = clock.getMonotonicTime();
       if (now + getDurationMs(ring.segments) > startTime + MAX_RINGING_MS) {
-        playbackQueue.stopPlayback();
-        return;
+        break;
       }
       const hasSoundEnded = now >= soundEndTime;
       if (hasSoundEnded) {
@@ -50,30 +36,37 @@ export function createCalls(context, { speech }) {
         soundId: hasSoundEnded ? soundId : null,
       });
     }
+    // The sound can outlast the last ring. The end of the call has already stopped it.
+    if (!callSignal.aborted) {
+      playbackQueue.stopPlayback();
+    }
   }
 
-  function continueRinging(firstRing) {
-    const ringing = firstRing.isRingRepeated
-      ? repeatRing(firstRing)
-      : firstRing.playbackEnd;
+  async function continueRinging(firstRing) {
+    const { callSignal, isRingRepeated, playbackEnd } = firstRing;
+    if (callSignal.aborted) {
+      playbackQueue.stopPlayback();
+      return;
+    }
+    const ringing = isRingRepeated ? repeatRing(firstRing) : playbackEnd;
     playbackQueue.pauseUntil(ringing);
-    return stopOnCallEnd(
-      firstRing.callSignal,
-      ringing,
-      playbackQueue.stopPlayback,
-    );
+    callSignal.addEventListener('abort', playbackQueue.stopPlayback);
+    try {
+      await ringing;
+    } finally {
+      callSignal.removeEventListener('abort', playbackQueue.stopPlayback);
+    }
   }
 
   async function announceCaller(firstRing, notification) {
     await firstRing.playbackEnd;
-    const announcement = speech.announceCaller(firstRing, notification);
-    await stopOnCallEnd(firstRing.callSignal, announcement, speech.stopSpeech);
+    await speech.announceCaller(firstRing, notification);
   }
 
-  /** Plays a call's alert, repeatedly for a contact with a rule, and announces the caller. */
-  async function ringCall(alert, notification) {
-    const callSignal = tracker.getCallSignal(notification.key);
-    const firstRing = await deliverAlert({ ...alert, callSignal });
+  /** Repeats the settled `firstRing` for a contact with a rule, and announces the caller. */
+  async function continueCall(firstRing, notification) {
+    // Speech must neither announce a call that has ended nor go on during an answered one.
+    firstRing.callSignal.addEventListener('abort', speech.stopSpeech);
     if (firstRing.outcome === 'played') {
       await Promise.all([
         continueRinging(firstRing),
@@ -84,5 +77,5 @@ export function createCalls(context, { speech }) {
     }
   }
 
-  return { ringCall };
+  return { continueCall };
 }

@@ -11,7 +11,7 @@ export function startMute(context, { speech }) {
     }
   }
 
-  dispatcher.addStateHandler(state => state.mute, stopOutputIfMuted);
+  dispatcher.addStateHandler(state => [state.mute], stopOutputIfMuted);
   scheduler.addTask({
     getDeadline: state => state.mute.until,
     run: store.getState().unmuteAlerts,

@@ -13,8 +13,15 @@ export function startRepeats(context) {
   const { adapters, store, dispatcher, scheduler, deliverAlert } = context;
   const { clock } = adapters;
   const getState = () => getEffectiveState(store.getState());
+  // Due repeats that still wait for the playback queue or the watch.
+  const controllersByRepeat = new Map();
 
   function retainRepeats(predicate) {
+    controllersByRepeat.forEach((controller, repeat) => {
+      if (!predicate(repeat)) {
+        controller.abort();
+      }
+    });
     const { repeats } = store.getState();
     if (!repeats.every(predicate)) {
       store.setState({ repeats: repeats.filter(predicate) });
@@ -45,8 +52,17 @@ export function startRepeats(context) {
       key: repeat.key,
       remainingCount: repeat.remainingCount - 1,
     });
-    const { playbackEnd } = await deliverAlert(alert);
-    await playbackEnd;
+    const controller = new AbortController();
+    controllersByRepeat.set(repeat, controller);
+    try {
+      const { playbackEnd } = await deliverAlert({
+        ...alert,
+        repeatSignal: controller.signal,
+      });
+      await playbackEnd;
+    } finally {
+      controllersByRepeat.delete(repeat);
+    }
   }
 
   function playDueRepeats() {

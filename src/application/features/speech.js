@@ -9,7 +9,8 @@ import { createSpeechQueue } from './speechQueue';
 /** Decides what is read aloud after an alert's vibration has ended. */
 export function createSpeech(context) {
   const { adapters, store, i18n } = context;
-  const { speakText, stopSpeech } = createSpeechQueue(context);
+  const { enqueueText, speakImmediately, stopSpeech } =
+    createSpeechQueue(context);
   const getState = () => getEffectiveState(store.getState());
 
   function canSpeak(alert) {
@@ -22,7 +23,9 @@ export function createSpeech(context) {
   async function readNotification(alert, notification) {
     const appRule = findEnabledAppRule(getState().appRules, alert.packageName);
     if (appRule?.tts && canSpeak(alert)) {
-      await speakText(createSpeechText(appRule.label, notification));
+      await enqueueText(createSpeechText(appRule.label, notification), () =>
+        canSpeak(alert),
+      );
     }
   }
 
@@ -33,17 +36,12 @@ export function createSpeech(context) {
       const name = simplifyForSpeech(
         contactRule?.displayName ?? getSenderName(notification) ?? '',
       );
-      await speakText(
+      await speakImmediately(
         name === ''
           ? i18n.t('speech.unknownCaller')
           : i18n.t('speech.caller', { name }),
       );
     }
-  }
-
-  function speakSample() {
-    stopSpeech();
-    return speakText(i18n.t('speech.sample'));
   }
 
   async function refreshAvailability() {
@@ -55,7 +53,7 @@ export function createSpeech(context) {
   return {
     readNotification,
     announceCaller,
-    speakSample,
+    speakSample: () => speakImmediately(i18n.t('speech.sample')),
     stopSpeech,
     refreshAvailability,
   };

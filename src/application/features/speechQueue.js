@@ -4,12 +4,12 @@ const DOUBLE_SHAKE_WINDOW_MS = 2000;
 /** Speaks texts one after another. The accelerometer runs only while it speaks. */
 export function createSpeechQueue({ adapters, store }) {
   const { speechEngine, shakeDetector, clock } = adapters;
-  let waitingTexts = [];
+  let waitingEntries = [];
   let isSpeaking = false;
   let lastShakeTime = -Infinity;
 
   function stopSpeech() {
-    waitingTexts = [];
+    waitingEntries = [];
     if (isSpeaking) {
       speechEngine.stop();
     }
@@ -19,51 +19,60 @@ export function createSpeechQueue({ adapters, store }) {
   function handleShake() {
     const now = clock.getMonotonicTime();
     if (now - lastShakeTime <= DOUBLE_SHAKE_WINDOW_MS) {
-      waitingTexts = [];
+      waitingEntries = [];
     }
     lastShakeTime = now;
     speechEngine.stop();
   }
 
-  async function speakNextText() {
-    if (await speechEngine.isCallInProgress()) {
-      waitingTexts = [];
-    }
-    if (waitingTexts.length === 0) {
+  async function speakNextEntry() {
+    const isCallInProgress = await speechEngine.isCallInProgress();
+    // `stopSpeech` can have emptied the queue in the meantime.
+    const entry = waitingEntries.shift();
+    if (isCallInProgress || !entry?.canSpeak()) {
       return;
     }
     try {
-      await speechEngine.speak(
-        waitingTexts.shift(),
-        store.getState().speech.rate,
-      );
+      await speechEngine.speak(entry.text, store.getState().speech.rate);
       store.setState({ isSpeechAvailable: true });
     } catch {
       store.setState({ isSpeechAvailable: false });
     }
   }
 
-  async function speakText(text) {
-    if (waitingTexts.length < MAX_WAITING_TEXT_COUNT) {
-      waitingTexts.push(text);
-    }
-    if (isSpeaking) {
-      return;
-    }
+  async function speakWaitingEntries() {
     const stopShakeDetector = store.getState().speech.shakeControl
       ? shakeDetector.subscribe(handleShake)
       : null;
     isSpeaking = true;
     try {
-      while (waitingTexts.length > 0) {
-        await speakNextText();
+      while (waitingEntries.length > 0) {
+        await speakNextEntry();
       }
     } finally {
-      waitingTexts = [];
+      waitingEntries = [];
       isSpeaking = false;
       stopShakeDetector?.();
     }
   }
 
-  return { speakText, stopSpeech };
+  /**
+   * Speaks `text` if `canSpeak()` holds when its turn comes. The call that starts
+   * the queue resolves when it is empty; the others resolve at once.
+   */
+  async function enqueueText(text, canSpeak) {
+    if (waitingEntries.length < MAX_WAITING_TEXT_COUNT) {
+      waitingEntries.push({ text, canSpeak });
+    }
+    if (!isSpeaking) {
+      await speakWaitingEntries();
+    }
+  }
+
+  function speakImmediately(text) {
+    stopSpeech();
+    return enqueueText(text, () => true);
+  }
+
+  return { enqueueText, speakImmediately, stopSpeech };
 }

@@ -24,6 +24,8 @@ export function startWidget({ adapters, store, dispatcher, i18n }) {
     return { state, title: i18n.t(`widget.content.${state}.title`), subtitle };
   }
 
+  const updateWidget = () => widget.setContent(getContent());
+
   dispatcher.addStateHandler(
     state => [
       state.mute,
@@ -31,8 +33,9 @@ export function startWidget({ adapters, store, dispatcher, i18n }) {
       state.language,
       state.is24HourFormat,
     ],
-    () => widget.setContent(getContent()),
+    updateWidget,
   );
+  dispatcher.addEventHandler(['scheduleInvalidated'], updateWidget);
   dispatcher.addEventHandler(['widgetTapped'], () => {
     const { entitlement, toggleMute } = store.getState();
     if (entitlement.premium) {

@@ -1,19 +1,19 @@
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
-import { firstValueFrom, map, mergeMap, of, tap } from 'rxjs';
-import { applyWatchFallback, isSettled } from '../../domain/alert';
+import { catchError, firstValueFrom, map, mergeMap, of, tap } from 'rxjs';
+import { applyWatchFallback, failAlert, isSettled } from '../../domain/alert';
 import { NO_RULE } from '../../domain/ruleResolution';
 import { applyWatchModes, needsWatchStatus } from '../../domain/watchModes';
-import { applyCurrentSuppression } from './suppressionCheck';
+import { applyCurrentSuppression, REPEAT_STOPPED } from './suppressionCheck';
+
+const UNLOGGED_REASONS = [NO_RULE, REPEAT_STOPPED];
 
 function mergeMapUnlessSettled(step) {
   return mergeMap(alert => (isSettled(alert) ? of(alert) : step(alert)));
 }
 
 /**
- * Returns `deliverAlert(alert)`, the path that alerts of every source share. It
- * resolves to the settled alert when playback starts; a played one has the promise
- * `playbackEnd`. A step with nothing to wait for returns `of(alert)`, which keeps
- * the path to the vibrator synchronous.
+ * The path that alerts of every source share. A step with nothing to wait for
+ * returns `of(alert)`, which keeps the path to the vibrator synchronous.
  */
 export function createAlertDelivery(context) {
   const { adapters, store, watchClient, playbackQueue } = context;
@@ -45,21 +45,34 @@ export function createAlertDelivery(context) {
       : playbackQueue.playImmediately(alert);
   }
 
+  function failOnError(alert, error) {
+    adapters.logger.logError(
+      `Delivering a ${alert.source} alert failed`,
+      error,
+    );
+    return of(failAlert(alert, 'internalError'));
+  }
+
   function logAlert(alert) {
-    if (alert.reason !== NO_RULE) {
+    if (!UNLOGGED_REASONS.includes(alert.reason)) {
       store.getState().logAlert(alert);
     }
   }
 
-  return function deliverAlert(newAlert) {
-    return firstValueFrom(
-      of(newAlert).pipe(
-        map(alert => applyCurrentSuppression(context, alert)),
-        mergeMapUnlessSettled(checkWatchModes),
-        mergeMapUnlessSettled(waitForDelay),
-        mergeMapUnlessSettled(startPlayback),
-        tap(logAlert),
-      ),
+  /** Emits the settled alert when playback starts. A played one has the promise `playbackEnd`. */
+  function createDeliveryStream(newAlert) {
+    return of(newAlert).pipe(
+      map(alert => applyCurrentSuppression(context, alert)),
+      mergeMapUnlessSettled(checkWatchModes),
+      mergeMapUnlessSettled(waitForDelay),
+      mergeMapUnlessSettled(startPlayback),
+      catchError(error => failOnError(newAlert, error)),
+      tap(logAlert),
     );
+  }
+
+  return {
+    createDeliveryStream,
+    deliverAlert: alert => firstValueFrom(createDeliveryStream(alert)),
   };
 }

@@ -1,8 +1,9 @@
 import { createFingerprint, isDuplicate } from '../../domain/fingerprint';
 import { setMostRecent } from './boundedMap';
 
-/** Indexes the stored fingerprints by key and writes each change back to the store. */
+/** Indexes the stored fingerprints by key. A new one stays in memory until it is saved. */
 export function createFingerprintCache(store) {
+  const unsavedByKey = new Map();
   let indexedFingerprints = null;
   let fingerprintsByKey = null;
 
@@ -22,19 +23,35 @@ export function createFingerprintCache(store) {
     store.setState({ fingerprints: indexedFingerprints });
   }
 
+  function findFingerprint(key) {
+    return unsavedByKey.get(key) ?? getIndex().get(key);
+  }
+
   /** Returns false for a duplicate; otherwise records the fingerprint and returns true. */
   function recordIfNew(notification) {
-    const previous = getIndex().get(notification.key);
+    const { key } = notification;
+    const previous = findFingerprint(key);
     const fingerprint = createFingerprint(notification, previous);
-    if (isDuplicate(notification, fingerprint, previous)) {
-      return false;
+    const isNew = !isDuplicate(notification, fingerprint, previous);
+    if (isNew) {
+      unsavedByKey.set(key, fingerprint);
+    } else if (!unsavedByKey.has(key)) {
+      // A key that is still reposted must not be evicted. The next save stores the order.
+      setMostRecent(getIndex(), key, previous);
     }
-    setMostRecent(getIndex(), notification.key, fingerprint);
-    saveIndex();
-    return true;
+    return isNew;
+  }
+
+  function saveFingerprint(key) {
+    if (unsavedByKey.has(key)) {
+      setMostRecent(getIndex(), key, unsavedByKey.get(key));
+      unsavedByKey.delete(key);
+      saveIndex();
+    }
   }
 
   function deleteFingerprint(key) {
+    unsavedByKey.delete(key);
     if (getIndex().delete(key)) {
       saveIndex();
     }
@@ -42,7 +59,7 @@ export function createFingerprintCache(store) {
 
   /** Without an event time, a fingerprint cannot tell tomorrow's reminder from today's. */
   function hasEventTime(key) {
-    return getIndex().get(key)?.eventTime !== 0;
+    return findFingerprint(key)?.eventTime !== 0;
   }
 
   function listKeysWithoutEventTime() {
@@ -51,6 +68,7 @@ export function createFingerprintCache(store) {
 
   return {
     recordIfNew,
+    saveFingerprint,
     deleteFingerprint,
     hasEventTime,
     listKeysWithoutEventTime,

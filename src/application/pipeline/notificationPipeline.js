@@ -1,74 +1,93 @@
-import { filter, from, lastValueFrom, map, mergeMap, of } from 'rxjs';
+import { filter, finalize, from, lastValueFrom, map, mergeMap, of } from 'rxjs';
 import { isOwnNotification } from '../../domain/notification';
 import { getEffectiveState } from '../../domain/premium';
 import { resolveAlert } from '../../domain/ruleResolution';
+import { createNotificationTracker } from './notificationTracker';
+import { isDndActive } from './suppressionCheck';
 
 const SUMMARY_WAIT_MS = 500;
 const MAX_MISSED_POST_AGE_MS = 60000;
 
 /** Turns the listener's events into one alert for each real event. */
 export function startNotificationPipeline(context, { calls, repeats, speech }) {
-  const { adapters, store, dispatcher, tracker, deliverAlert } = context;
-  const { clock, notificationListener } = adapters;
+  const { adapters, store, dispatcher, createDeliveryStream } = context;
+  const { clock } = adapters;
+  const tracker = createNotificationTracker(store);
 
-  function dropRedundantSummary(notification) {
+  function dropRedundantSummary(notification, monotonicTime) {
     if (!notification.isGroupSummary || notification.isRingingCall) {
       return of(notification);
     }
+    const decisionTime = monotonicTime + SUMMARY_WAIT_MS;
     return from(clock.sleep(SUMMARY_WAIT_MS)).pipe(
-      filter(
-        () => !tracker.hasRecentChild(notification, clock.getMonotonicTime()),
-      ),
+      filter(() => !tracker.hasRecentChild(notification, decisionTime)),
       map(() => notification),
     );
   }
 
-  async function raiseAlert(notification) {
+  function createNotificationAlert(notification) {
     const alert = resolveAlert(
       notification,
       getEffectiveState(store.getState()),
-      {
-        isDndActive: notificationListener.isDndActive(),
-      },
+      { isDndActive: isDndActive(adapters) },
     );
-    if (notification.isRingingCall) {
-      await calls.ringCall(alert, notification);
-      return;
+    return { ...alert, callSignal: tracker.getCallSignal(notification.key) };
+  }
+
+  /** Resolves to the settled alert, or to null when the post is dropped. */
+  function deliverPost(notification, monotonicTime) {
+    const settledAlerts = of(notification).pipe(
+      filter(() => store.getState().isAccessGranted),
+      filter(() => !isOwnNotification(notification)),
+      filter(() => tracker.acceptPost(notification, monotonicTime)),
+      mergeMap(() => dropRedundantSummary(notification, monotonicTime)),
+      map(createNotificationAlert),
+      mergeMap(createDeliveryStream),
+      // This follows the history event synchronously, so one transaction stores both.
+      finalize(() => tracker.completePost(notification)),
+    );
+    return lastValueFrom(settledAlerts, { defaultValue: null });
+  }
+
+  async function continueAlert(alert, notification) {
+    if (alert.outcome !== 'suppressed' && tracker.isActive(notification.key)) {
+      repeats.restartRepeats(alert, notification.key);
     }
-    const result = await deliverAlert(alert);
-    if (result.outcome !== 'suppressed' && tracker.isActive(notification.key)) {
-      repeats.restartRepeats(result, notification.key);
-    }
-    await result.playbackEnd;
-    if (result.outcome === 'played') {
-      await speech.readNotification(result, notification);
+    if (alert.outcome === 'played') {
+      await alert.playbackEnd;
+      await speech.readNotification(alert, notification);
     }
   }
 
-  function handlePosts(notifications, monotonicTime) {
-    const raisedAlerts = from(notifications).pipe(
-      filter(() => store.getState().isAccessGranted),
-      filter(notification => !isOwnNotification(notification)),
-      filter(notification => tracker.acceptPost(notification, monotonicTime)),
-      mergeMap(dropRedundantSummary),
-      mergeMap(raiseAlert),
-    );
-    return lastValueFrom(raisedAlerts, { defaultValue: null });
+  async function handlePost({ notification, monotonicTime }) {
+    const alert = await deliverPost(notification, monotonicTime);
+    if (alert === null) {
+      return;
+    }
+    if (notification.isRingingCall) {
+      await calls.continueCall(alert, notification);
+    } else {
+      await continueAlert(alert, notification);
+    }
   }
 
   function handleListenerConnected({ activeNotifications, monotonicTime }) {
-    const now = clock.getTime();
-    const isRecent = ({ postedAt }) => now - postedAt <= MAX_MISSED_POST_AGE_MS;
+    const queuedMs = clock.getMonotonicTime() - monotonicTime;
+    const connectedAt = clock.getTime() - queuedMs;
+    const isRecent = ({ postedAt }) =>
+      connectedAt - postedAt <= MAX_MISSED_POST_AGE_MS;
     tracker.removeAbsentKeys(activeNotifications, monotonicTime);
     activeNotifications
       .filter(notification => !isRecent(notification))
       .forEach(tracker.recordOldPost);
-    return handlePosts(activeNotifications.filter(isRecent), monotonicTime);
+    return Promise.all(
+      activeNotifications
+        .filter(isRecent)
+        .map(notification => handlePost({ notification, monotonicTime })),
+    );
   }
 
-  dispatcher.addEventHandler(['notificationPosted'], event =>
-    handlePosts([event.notification], event.monotonicTime),
-  );
+  dispatcher.addEventHandler(['notificationPosted'], handlePost);
   dispatcher.addEventHandler(
     ['notificationRemoved'],
     ({ key, isSnoozed, monotonicTime }) =>

@@ -11,6 +11,7 @@ const UNKNOWN_KEY_STATE = {
   isAccepted: false,
   callController: null,
   parentGroupId: null,
+  waitingPost: null,
   acceptedTime: -Infinity,
   removedTime: -Infinity,
 };
@@ -52,7 +53,7 @@ export function createNotificationTracker(store) {
     return isSilentUpdate || time - keyState.acceptedTime < SAME_KEY_WINDOW_MS;
   }
 
-  /** Records a post at monotonic `time` and returns whether it is a new event. */
+  /** Records a post at monotonic `time` and returns whether it is a new event. `completePost` must follow. */
   function acceptPost(notification, time) {
     const { key, isGroupSummary, isRingingCall } = notification;
     const previousState = getKeyState(key);
@@ -70,9 +71,29 @@ export function createNotificationTracker(store) {
       fingerprints.recordIfNew(notification) &&
       !isRepeatedUpdate(notification, previousState, time);
     if (isNewEvent) {
-      updateKeyState(key, { acceptedTime: time });
+      updateKeyState(key, { acceptedTime: time, waitingPost: notification });
     }
     return isNewEvent;
+  }
+
+  /**
+   * Saves the key's fingerprint unless its newest accepted post still waits. If the
+   * process dies first, the next one receives that post again and finds no duplicate.
+   */
+  function completePost(notification) {
+    const { key } = notification;
+    if (getKeyState(key).waitingPost === notification) {
+      updateKeyState(key, { waitingPost: null });
+    }
+    if (getKeyState(key).waitingPost === null) {
+      fingerprints.saveFingerprint(key);
+    }
+  }
+
+  /** Records a post that is too old to alert or to open a same-key window. */
+  function recordOldPost(notification) {
+    acceptPost(notification, -Infinity);
+    completePost(notification);
   }
 
   function recordRemoval(key, { isSnoozed, time }) {
@@ -112,13 +133,13 @@ export function createNotificationTracker(store) {
 
   return {
     acceptPost,
-    /** Records a post that is too old to alert or to open a same-key window. */
-    recordOldPost: notification => acceptPost(notification, -Infinity),
+    completePost,
+    recordOldPost,
     recordRemoval,
     removeAbsentKeys,
     hasRecentChild,
     isActive: key => getKeyState(key).isActive,
-    /** Returns a signal that aborts when the call of `key` stops ringing. */
-    getCallSignal: key => getKeyState(key).callController.signal,
+    /** Returns a signal that aborts when the call of `key` stops ringing, or null without a call. */
+    getCallSignal: key => getKeyState(key).callController?.signal ?? null,
   };
 }

@@ -1,11 +1,27 @@
 import { suppressAlert } from '../../domain/alert';
 import { findSuppressionReason } from '../../domain/suppression';
 
+/** The reason of a repeat that was stopped while it waited. Such an alert is never logged. */
+export const REPEAT_STOPPED = 'repeatStopped';
+
+/** An unknown state counts as off, because the alternative loses the alert. */
+export function isDndActive({ notificationListener, logger }) {
+  try {
+    return notificationListener.isDndActive();
+  } catch (error) {
+    logger.logError('notificationListener.isDndActive failed', error);
+    return false;
+  }
+}
+
 /** Returns what suppresses `alert` at this instant, or null. */
 export function findCurrentSuppression({ adapters, store }, alert) {
+  if (alert.repeatSignal?.aborted) {
+    return REPEAT_STOPPED;
+  }
   return findSuppressionReason(alert, store.getState(), {
     now: adapters.clock.getTime(),
-    isDndActive: adapters.notificationListener.isDndActive(),
+    isDndActive: isDndActive(adapters),
   });
 }
 

@@ -9,24 +9,31 @@ import { getEffectiveState } from '../../domain/premium';
 import { createVibrateMessage } from '../../domain/watchMessages';
 import { adaptAlertToWatch } from '../../domain/watchModes';
 import { applyCurrentSuppression } from '../pipeline/suppressionCheck';
+import { createPlaybackTimer } from './playbackTimer';
 
 /** Starts and stops alerts on the phone's vibrator and on the watch. */
 export function createAlertOutput(context) {
   const { adapters, store, watchClient } = context;
   const { vibrator, logger } = adapters;
+  const timer = createPlaybackTimer(context);
   let mayWatchBePlaying = false;
 
-  async function startOnPhone(alert) {
+  function markAsPlayed(alert, playbackId) {
+    const playbackEnd = timer.waitForEnd(alert, playbackId);
+    return { ...alert, outcome: 'played', playbackEnd };
+  }
+
+  async function startOnPhone(alert, playbackId) {
     try {
       await vibrator.vibrate(alert.segments);
-      return { ...alert, outcome: 'played' };
+      return markAsPlayed(alert, playbackId);
     } catch (error) {
       logger.logError('vibrator.vibrate failed', error);
       return failAlert(alert, 'vibratorFailed');
     }
   }
 
-  async function startOnWatch(alert) {
+  async function startOnWatch(alert, playbackId) {
     const { settings } = getEffectiveState(store.getState());
     const watchAlert = adaptAlertToWatch(alert, settings);
     mayWatchBePlaying = true;
@@ -37,15 +44,19 @@ export function createAlertOutput(context) {
       return suppressAlert(alert, 'watchSleepMode');
     }
     if (reply?.result !== 'ok') {
-      return startAlert(applyWatchFallback(alert));
+      const isObsoletePreview =
+        alert.source === 'preview' && timer.isInterrupted(playbackId);
+      return isObsoletePreview
+        ? failAlert(alert, 'watchUnreachable')
+        : startAlert(applyWatchFallback(alert));
     }
     if (!reply.soundError) {
-      return { ...watchAlert, outcome: 'played' };
+      return markAsPlayed(watchAlert, playbackId);
     }
     const soundlessAlert = { ...removeSound(alert), reason: reply.soundError };
     const hasVibrated = alert.segments.length > 0;
     return hasVibrated
-      ? { ...soundlessAlert, outcome: 'played' }
+      ? markAsPlayed(soundlessAlert, playbackId)
       : startAlert(soundlessAlert);
   }
 
@@ -55,10 +66,14 @@ export function createAlertOutput(context) {
     if (isSettled(alert)) {
       return alert;
     }
-    return alert.device === 'phone' ? startOnPhone(alert) : startOnWatch(alert);
+    const playbackId = timer.interruptPlayback();
+    return alert.device === 'phone'
+      ? startOnPhone(alert, playbackId)
+      : startOnWatch(alert, playbackId);
   }
 
   function stopAlert() {
+    timer.interruptPlayback();
     vibrator.cancel();
     if (mayWatchBePlaying) {
       mayWatchBePlaying = false;

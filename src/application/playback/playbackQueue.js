@@ -1,19 +1,22 @@
-import { Subject } from 'rxjs';
 import { suppressAlert } from '../../domain/alert';
 import { BURST_WINDOW_MS, isBurst } from '../../domain/burst';
-import { getDurationMs } from '../../domain/segments';
-import { getSoundDurationMs } from '../../domain/sounds';
-import { waitWithTimeout } from '../timeout';
 import { createAlertOutput } from './alertOutput';
 
 const ALERT_GAP_MS = 300;
 
+/** A repeat can still be stopped, so it must not suppress an alert of another source. */
+function listCompetingAlerts(entries, newAlert) {
+  return entries
+    .map(entry => entry.alert)
+    .filter(
+      ({ source }) => source !== 'repeat' || newAlert.source === 'repeat',
+    );
+}
+
 /** Plays alerts one after another, because a new vibration cancels the one that is playing. */
 export function createPlaybackQueue(context) {
-  const { adapters, store } = context;
-  const { clock } = adapters;
+  const { clock } = context.adapters;
   const output = createAlertOutput(context);
-  const interruptions = new Subject();
   const waitingEntries = [];
   let recentStarts = [];
   let pauseCount = 0;
@@ -26,42 +29,28 @@ export function createPlaybackQueue(context) {
     startNextEntry();
   }
 
-  async function waitForPlaybackEnd({ segments, soundId, isRingRepeated }) {
-    const playback = { segments, startTime: clock.getMonotonicTime() };
-    // A contact's call pattern repeats while its sound goes on.
-    const soundDurationMs = isRingRepeated
-      ? 0
-      : getSoundDurationMs(store.getState().uploadedSounds, soundId);
-    const durationMs = Math.max(getDurationMs(segments), soundDurationMs);
-    store.setState({ playback });
-    await waitWithTimeout(clock, interruptions, durationMs);
-    if (store.getState().playback === playback) {
-      store.setState({ playback: null });
+  async function waitForEndAndGap({ outcome, playbackEnd }) {
+    if (outcome === 'played') {
+      await playbackEnd;
+      await clock.sleep(ALERT_GAP_MS);
     }
   }
 
-  async function startOutput(alert) {
+  async function startWaitingAlert(alert) {
+    recentStarts.push({ alert, time: clock.getMonotonicTime() });
     const result = await output.startAlert(alert);
     if (result.outcome !== 'played') {
       recentStarts = recentStarts.filter(start => start.alert !== alert);
-      return result;
     }
-    const playbackEnd = waitForPlaybackEnd(result);
-    pauseUntil(playbackEnd.then(() => clock.sleep(ALERT_GAP_MS)));
-    return { ...result, playbackEnd };
-  }
-
-  function playAlert(alert) {
-    const result = startOutput(alert);
-    pauseUntil(result);
     return result;
   }
 
   function startNextEntry() {
     if (pauseCount === 0 && waitingEntries.length > 0) {
       const { alert, resolve } = waitingEntries.shift();
-      recentStarts.push({ alert, time: clock.getMonotonicTime() });
-      resolve(playAlert(alert));
+      const result = startWaitingAlert(alert);
+      pauseUntil(result.then(waitForEndAndGap));
+      resolve(result);
     }
   }
 
@@ -71,8 +60,8 @@ export function createPlaybackQueue(context) {
     recentStarts = recentStarts.filter(
       ({ time }) => now - time < BURST_WINDOW_MS,
     );
-    const waitingAlerts = waitingEntries.map(entry => entry.alert);
-    const recentAlerts = recentStarts.map(start => start.alert);
+    const waitingAlerts = listCompetingAlerts(waitingEntries, alert);
+    const recentAlerts = listCompetingAlerts(recentStarts, alert);
     if (isBurst(alert, { waitingAlerts, recentAlerts })) {
       return Promise.resolve(suppressAlert(alert, 'burst'));
     }
@@ -84,13 +73,13 @@ export function createPlaybackQueue(context) {
 
   /** Like `enqueueAlert`, but replaces what is playing. */
   function playImmediately(alert) {
-    interruptions.next();
-    return playAlert(alert);
+    const result = output.startAlert(alert);
+    pauseUntil(result.then(waitForEndAndGap));
+    return result;
   }
 
   function stopPlayback() {
     if (pauseCount > 0) {
-      interruptions.next();
       output.stopAlert();
     }
   }

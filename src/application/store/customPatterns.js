@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { upsertRecord } from '../../domain/records';
-import { resetMissingReferences } from '../../domain/references';
 import { customPatternSchema } from '../../domain/schemas';
+import { addReferenceResets } from './referenceResets';
 
 export function createCustomPatternActions(set, { idGenerator }) {
   return {
@@ -15,15 +15,13 @@ export function createCustomPatternActions(set, { idGenerator }) {
     },
 
     deleteCustomPattern(patternId) {
-      set(state => {
-        const customPatterns = state.customPatterns.filter(
-          ({ id }) => id !== patternId,
-        );
-        return {
-          customPatterns,
-          ...resetMissingReferences(state, { ...state, customPatterns }),
-        };
-      });
+      set(state =>
+        addReferenceResets(state, {
+          customPatterns: state.customPatterns.filter(
+            ({ id }) => id !== patternId,
+          ),
+        }),
+      );
     },
   };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { resetMissingReferences } from '../../domain/references';
 import { uploadedSoundSchema } from '../../domain/schemas';
+import { addReferenceResets } from './referenceResets';
 
 export function createUploadedSoundActions(set) {
   return {
@@ -12,15 +12,13 @@ export function createUploadedSoundActions(set) {
     },
 
     removeUploadedSound(soundId) {
-      set(state => {
-        const uploadedSounds = state.uploadedSounds.filter(
-          ({ id }) => id !== soundId,
-        );
-        return {
-          uploadedSounds,
-          ...resetMissingReferences(state, { ...state, uploadedSounds }),
-        };
-      });
+      set(state =>
+        addReferenceResets(state, {
+          uploadedSounds: state.uploadedSounds.filter(
+            ({ id }) => id !== soundId,
+          ),
+        }),
+      );
     },
   };
 }

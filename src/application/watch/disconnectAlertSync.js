@@ -4,22 +4,28 @@ import { createDisconnectAlertConfig } from '../../domain/watchMessages';
 
 /** Keeps the watch able to raise the disconnect alert, which the phone cannot send to it. */
 export function startDisconnectAlertSync({ adapters, store, dispatcher }) {
-  const { watchLink, clock } = adapters;
-  let lastSyncTime = clock.getMonotonicTime();
+  const { watchLink, clock, logger } = adapters;
+  let renewalTime = Infinity;
 
   async function syncConfig() {
     const state = getEffectiveState(store.getState());
-    lastSyncTime = clock.getMonotonicTime();
-    if (state.watch.connectionState !== 'notPaired') {
+    if (state.watch.connectionState === 'notPaired') {
+      return;
+    }
+    renewalTime = clock.getMonotonicTime() + millisecondsInDay;
+    try {
       await watchLink.putDisconnectAlert(
         createDisconnectAlertConfig(state, clock.getTime()),
       );
+    } catch (error) {
+      logger.logError('watchLink.putDisconnectAlert failed', error);
+      renewalTime = clock.getMonotonicTime();
     }
   }
 
   // The config covers one week. Renewing it on a notification needs no alarm.
-  async function renewConfigDaily() {
-    if (clock.getMonotonicTime() - lastSyncTime >= millisecondsInDay) {
+  async function renewConfigIfDue() {
+    if (clock.getMonotonicTime() >= renewalTime) {
       await syncConfig();
     }
   }
@@ -35,5 +41,5 @@ export function startDisconnectAlertSync({ adapters, store, dispatcher }) {
     syncConfig,
   );
   dispatcher.addEventHandler(['scheduleInvalidated'], syncConfig);
-  dispatcher.addEventHandler(['notificationPosted'], renewConfigDaily);
+  dispatcher.addEventHandler(['notificationPosted'], renewConfigIfDue);
 }

@@ -9,7 +9,7 @@ const MESSAGE_LIFETIME_MS = 4000;
 export function createWatchClient({ watchLink, clock, idGenerator }) {
   const missingSoundIds = new Subject();
   let watchClockOffsetMs = 0;
-  let stopCount = 0;
+  let isStopped = false;
 
   async function requestReply(sendRequest, timeoutMs = REPLY_TIMEOUT_MS) {
     try {
@@ -26,7 +26,6 @@ export function createWatchClient({ watchLink, clock, idGenerator }) {
 
   async function sendVibration(message) {
     const startTime = clock.getMonotonicTime();
-    const initialStopCount = stopCount;
     const sendAttempt = elapsedMs =>
       requestReply(
         () =>
@@ -42,13 +41,18 @@ export function createWatchClient({ watchLink, clock, idGenerator }) {
         REPLY_TIMEOUT_MS - elapsedMs,
       );
 
+    isStopped = false;
     let reply = await sendAttempt(0);
     const elapsedMs = clock.getMonotonicTime() - startTime;
     // An early `expired` means that the clock offset was wrong; the reply has corrected it.
     const hasExpiredEarly =
       reply?.result === 'expired' && elapsedMs < MESSAGE_LIFETIME_MS;
-    if (hasExpiredEarly && stopCount === initialStopCount) {
+    if (hasExpiredEarly && !isStopped) {
       reply = await sendAttempt(elapsedMs);
+    }
+    // Requests travel independently, so the stop may have arrived first.
+    if (reply?.result === 'ok' && isStopped) {
+      stopVibration();
     }
     if (reply?.soundError === 'soundMissing') {
       missingSoundIds.next(message.soundId);
@@ -57,7 +61,7 @@ export function createWatchClient({ watchLink, clock, idGenerator }) {
   }
 
   function stopVibration() {
-    stopCount += 1;
+    isStopped = true;
     return requestReply(() => watchLink.send({ type: 'stop' }));
   }
 
