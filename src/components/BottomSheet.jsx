@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFeedback } from '../hooks/useFeedback';
 import { createStylesHook } from '../hooks/useStyles';
 import { GUTTER } from '../theme';
 import { IconButton } from './IconButton';
@@ -45,6 +46,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const setOpenSheetCount = useContext(SheetCountContext);
+  const { hideMessage } = useFeedback();
   const offset = useSharedValue(ENTRANCE_OFFSET);
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
@@ -53,6 +55,9 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
   useEffect(() => {
     offset.set(withTiming(0, { duration: 180 }));
   }, [offset]);
+
+  // An earlier message would cover the sheet.
+  useEffect(hideMessage, [hideMessage]);
 
   useEffect(() => {
     setOpenSheetCount(count => count + 1);

@@ -62,6 +62,7 @@ const useStyles = createStylesHook(colors => ({
     gap: 8,
     paddingHorizontal: GUTTER,
     paddingTop: 14,
+    paddingBottom: 2,
   },
   title: { flex: 1 },
   divider: { marginHorizontal: GUTTER },

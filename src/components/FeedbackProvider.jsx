@@ -30,7 +30,12 @@ export function FeedbackProvider({ ConfirmDialog, children }) {
       }
     }
 
-    return { showMessage, runTask, requestConfirmation: setConfirmation };
+    return {
+      showMessage,
+      hideMessage: () => setMessage(null),
+      runTask,
+      requestConfirmation: setConfirmation,
+    };
   }, [logger, t]);
 
   function handleConfirm() {
@@ -52,7 +57,7 @@ export function FeedbackProvider({ ConfirmDialog, children }) {
               onPress: message.onUndo,
             }
           }
-          onDismiss={() => setMessage(null)}
+          onDismiss={feedback.hideMessage}
           wrapperStyle={SNACKBAR_POSITION}
         >
           {message.text}

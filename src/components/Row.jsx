@@ -12,6 +12,7 @@ export function Row({
   title,
   titleLineCount,
   subtitle,
+  subtitleLineCount,
   value,
   trailing,
   onPress,
@@ -35,7 +36,9 @@ export function Row({
         >
           {title}
         </Text>
-        {subtitle ? <DetailText>{subtitle}</DetailText> : null}
+        {subtitle ? (
+          <DetailText numberOfLines={subtitleLineCount}>{subtitle}</DetailText>
+        ) : null}
         {children}
       </View>
       {value ? (
@@ -62,7 +65,7 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 60,
+    minHeight: 62,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -89,6 +89,7 @@ export const AppRow = memo(function AppRowContent({
       leading={<AppIcon iconUri={iconUri} />}
       title={label}
       titleLineCount={1}
+      subtitleLineCount={1}
       onPress={() => navigation.navigate('AppRule', { packageName })}
       onLongPress={globalPatternId === null ? undefined : toggleBlocked}
       {...summary}

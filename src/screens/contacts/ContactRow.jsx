@@ -50,6 +50,7 @@ export function ContactRow({ rule }) {
         leading={<ContactAvatar displayName={rule.displayName} />}
         title={rule.displayName}
         titleLineCount={1}
+        subtitleLineCount={1}
         subtitle={[pattern?.name ?? t('contacts.appPattern'), sound?.name]
           .filter(Boolean)
           .join(' · ')}

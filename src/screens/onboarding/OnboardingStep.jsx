@@ -67,6 +67,8 @@ const useStyles = createStylesHook(colors => ({
   },
   reached: { backgroundColor: colors.accent },
   introduction: {
+    flexGrow: 1,
+    justifyContent: 'center',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 8,

@@ -29,6 +29,7 @@ export function MorseCard({ draft }) {
         <TextField
           label={t('patternEditor.morse.label')}
           hint={t('patternEditor.morse.hint', LIMITS)}
+          placeholder="SOS"
           autoCapitalize="characters"
           value={letters}
           error={
