@@ -5,7 +5,7 @@ import { startTestRuntime } from '../../test/startTestRuntime';
 
 const NOTIFICATION_COUNT = 100000;
 const BATCH_SIZE = 500;
-const BATCH_INTERVAL_MS = 4000;
+const BATCH_INTERVAL_MS = 3000;
 
 const { rules } = createDistinctApps(20, {
   tts: true,

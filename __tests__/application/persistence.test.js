@@ -4,6 +4,10 @@ import {
   suspendNextCall,
 } from '../../test/runtime/adapterControls';
 import {
+  createDistinctApps,
+  postNotifications,
+} from '../../test/runtime/notifications';
+import {
   createTestAdapters,
   restartTestRuntime,
   startRuntimeOn,
@@ -80,6 +84,27 @@ describe('writing', () => {
     expect(adapters.storage.setMany).toHaveBeenCalledTimes(2);
     expect(readStoredSlice(adapters, 'settings').delaySec).toBe(5);
   });
+
+  it.each([
+    ['with rules', {}],
+    ['without rules', { appRules: [] }],
+    ['while muted', { mute: { muted: true } }],
+  ])(
+    'needs at most 20 writes for 1,000 notifications %s',
+    async (_description, options) => {
+      const { rules, notifications } = createDistinctApps(1000);
+      const { adapters } = await startTestRuntime({
+        appRules: rules,
+        ...options,
+      });
+      adapters.storage.writes = [];
+
+      await postNotifications(adapters, notifications);
+      await adapters.clock.advanceTime(60000);
+
+      expect(adapters.storage.writes.length).toBeLessThanOrEqual(20);
+    },
+  );
 
   it('vibrates while a write is unfinished', async () => {
     const { adapters, store } = await startTestRuntime();

@@ -1,6 +1,9 @@
 import { killProcess } from '../../dev/createFakeAdapters';
 import { flushMicrotasks } from '../../dev/flushMicrotasks';
-import { listVibrationOffsets } from '../../test/runtime/adapterControls';
+import {
+  listVibrationOffsets,
+  throwOnNextCall,
+} from '../../test/runtime/adapterControls';
 import {
   restartTestRuntime,
   startTestRuntime,
@@ -122,4 +125,16 @@ describe('with a 15-minute mute and an hourly chime', () => {
 
     expect(adapters.clock.alarmTime).toBe(startTime + 15 * MINUTE_MS);
   });
+});
+
+it('meets a deadline with the alarm when its sleep fails', async () => {
+  const { adapters, store } = await startTestRuntime();
+  store.getState().muteAlerts({ durationMin: 1 });
+  await adapters.clock.advanceTime(30000);
+  throwOnNextCall(adapters.clock, 'sleep');
+  await adapters.appLifecycle.resumeApp();
+
+  await adapters.clock.advanceTime(2 * MINUTE_MS);
+
+  expect(store.getState().mute.muted).toBe(false);
 });

@@ -70,6 +70,17 @@ it('cancels its alarm when it is switched off', async () => {
   expect(adapters.clock.alarmTime).toBeNull();
 });
 
+it('does not play a late chime once it is switched off', async () => {
+  const { adapters, store } = await startChiming();
+  adapters.clock.cancelAlarm();
+  await adapters.clock.advanceTime(HOUR_MS);
+
+  store.getState().updateChime({ enabled: false });
+  await adapters.appLifecycle.resumeApp();
+
+  expect(store.getState().history).toEqual([]);
+});
+
 describe('suppression', () => {
   const quietHours = { settings: { quietStart: '12:30', quietEnd: '14:00' } };
 
