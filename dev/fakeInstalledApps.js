@@ -7,10 +7,20 @@ export function createFakeInstalledApps({ systemUi, apps }) {
     /** An app with `hasLauncherEntry: false` is found only by `getApp`. */
     apps,
 
-    listLauncherApps: async () =>
-      installedApps.apps
+    /** `normal`, `failing`, or `stalled` for a call that never settles. */
+    listMode: 'normal',
+
+    async listLauncherApps() {
+      if (installedApps.listMode === 'failing') {
+        throw new Error('The package manager is unavailable.');
+      }
+      if (installedApps.listMode === 'stalled') {
+        return new Promise(() => {});
+      }
+      return installedApps.apps
         .filter(app => app.hasLauncherEntry !== false)
-        .map(createAppRecord),
+        .map(createAppRecord);
+    },
 
     async getApp(packageName) {
       const matchingApp = installedApps.apps.find(

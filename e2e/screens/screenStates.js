@@ -67,7 +67,7 @@ const SCREEN_STATES = [
   defineState('apps-global-vibration', LONG_NAMES),
   defineState(
     'apps-loading',
-    addDeviceState(FREE_USER, { appListMode: 'slow' }),
+    addDeviceState(FREE_USER, { appListMode: 'stalled' }),
   ),
   defineState(
     'apps-load-failed',

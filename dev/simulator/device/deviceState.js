@@ -15,6 +15,8 @@ export const INITIAL_DEVICE_STATE = {
   hasCallInProgress: false,
   canPostNotifications: false,
   uses24HourFormat: true,
+  isStorageFull: false,
+  appListMode: 'normal',
   isSilencedByPackageName: {},
   savedBackup: null,
 };
@@ -38,6 +40,8 @@ export function readDeviceState(adapters) {
     hasCallInProgress: speechEngine.hasCallInProgress,
     canPostNotifications: adapters.testNotification.isPermissionGranted,
     uses24HourFormat: adapters.deviceInfo.uses24HourFormat,
+    isStorageFull: adapters.storage.failsWrites,
+    appListMode: adapters.installedApps.listMode,
   };
 }
 
@@ -54,6 +58,8 @@ export async function restoreDeviceState(adapters, state) {
   adapters.powerSettings.status = { ...state.powerStatus };
   adapters.testNotification.isPermissionGranted = state.canPostNotifications;
   adapters.deviceInfo.uses24HourFormat = state.uses24HourFormat;
+  adapters.storage.failsWrites = state.isStorageFull;
+  adapters.installedApps.listMode = state.appListMode;
 
   notificationListener.setDndActive(state.isDndActive);
   state.activeNotifications.forEach(notification =>

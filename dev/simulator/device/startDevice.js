@@ -23,7 +23,7 @@ async function createPreviewAdapters(browserStorage, deviceState) {
     startTime: Date.now() + deviceState.clockOffsetMs,
     systemUi: createDialogSystemUi(),
   });
-  const { logger, storage, systemUi, watchLink } = adapters;
+  const { installedApps, logger, storage, systemUi, watchLink } = adapters;
   const { setMany } = storage;
 
   storage.values = browserStorage.readAppValues();
@@ -31,7 +31,11 @@ async function createPreviewAdapters(browserStorage, deviceState) {
     await setMany(valuesByKey);
     browserStorage.writeAppValues(valuesByKey);
   };
-  logger.logError = (message, error) => console.error(message, error);
+  logger.logError = (message, error) => {
+    const isSimulatedFault =
+      storage.failsWrites || installedApps.listMode === 'failing';
+    console[isSimulatedFault ? 'warn' : 'error'](message, error);
+  };
   // The dialog also pairs a watch, so onboarding can be finished without the panel.
   watchLink.openStore = async () => {
     systemUi.openScreen('watchStore');

@@ -10,15 +10,23 @@ const PURCHASE_STATE_LABELS = {
   purchased: 'Purchased',
 };
 
+const APP_LIST_MODE_LABELS = {
+  normal: 'Loads',
+  stalled: 'Keeps loading',
+  failing: 'Fails',
+};
+
 export function PhoneSection() {
   const {
     appLifecycle,
     billing,
     deviceInfo,
+    installedApps,
     notificationListener,
     powerSettings,
     shakeDetector,
     speechEngine,
+    storage,
   } = useSimulator().adapters;
   const state = useDeviceState();
 
@@ -94,8 +102,23 @@ export function PhoneSection() {
             deviceInfo.uses24HourFormat = isOn;
           })}
         />
+        <Switch
+          label="Storage full"
+          isOn={state.isStorageFull}
+          onChange={isOn => {
+            storage.failsWrites = isOn;
+          }}
+        />
       </div>
       <div className="inline-fields">
+        <Select
+          label="App list"
+          value={state.appListMode}
+          labelsByValue={APP_LIST_MODE_LABELS}
+          onChange={wrapWithResume(listMode => {
+            installedApps.listMode = listMode;
+          })}
+        />
         <Select
           label="Premium in the store"
           value={state.purchaseState ?? 'none'}
