@@ -24,8 +24,6 @@ export function Banner({
   const colors = useColors();
   return (
     <View
-      role="alert"
-      aria-live="polite"
       style={[
         styles.banner,
         {
@@ -34,7 +32,7 @@ export function Banner({
         },
       ]}
     >
-      <View style={styles.content}>
+      <View accessible role="alert" aria-live="polite" style={styles.content}>
         <Icon name={icon} size={24} color={tone} />
         <View style={styles.texts}>
           <Text variant="row">{title}</Text>

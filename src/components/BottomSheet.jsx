@@ -1,6 +1,7 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, {
   useAnimatedStyle,
@@ -11,41 +12,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback } from '../hooks/useFeedback';
 import { createStylesHook } from '../hooks/useStyles';
 import { GUTTER } from '../theme';
+import { useSheetRegistration } from './BottomSheetHost';
 import { IconButton } from './IconButton';
 import { ScrollArea } from './ScrollArea';
 import { DetailText, Text } from './Text';
 
 const ENTRANCE_OFFSET = 120;
 
-const SheetCountContext = createContext(null);
-
-/** Draws sheets above `children`, and hides `children` from TalkBack while one is open. */
-export function BottomSheetHost({ children }) {
-  const styles = useStyles();
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  return (
-    <SheetCountContext value={setOpenSheetCount}>
-      <Portal.Host>
-        <View
-          collapsable={false}
-          importantForAccessibility={
-            openSheetCount > 0 ? 'no-hide-descendants' : 'auto'
-          }
-          style={styles.host}
-        >
-          {children}
-        </View>
-      </Portal.Host>
-    </SheetCountContext>
-  );
-}
-
 /** A sheet that is open for as long as it is mounted. */
 export function BottomSheet({ title, subtitle, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const setOpenSheetCount = useContext(SheetCountContext);
+  const navigation = useNavigation();
   const { hideMessage } = useFeedback();
   const offset = useSharedValue(ENTRANCE_OFFSET);
   const entranceStyle = useAnimatedStyle(() => ({
@@ -56,14 +35,25 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
     offset.set(withTiming(0, { duration: 180 }));
   }, [offset]);
 
-  // An earlier message would cover the sheet.
-  useEffect(hideMessage, [hideMessage]);
-
+  // The keyboard or an earlier message would cover the sheet.
   useEffect(() => {
-    setOpenSheetCount(count => count + 1);
-    return () => setOpenSheetCount(count => count - 1);
-  }, [setOpenSheetCount]);
+    Keyboard.dismiss();
+    hideMessage();
+  }, [hideMessage]);
 
+  // The sheet is drawn above every screen, so it would cover the next one.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
+
+  useSheetRegistration();
+
+  const safeAreaPadding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom + 12,
+  };
   return (
     <Portal>
       <Modal
@@ -76,11 +66,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
         <Animated.View
           role="dialog"
           aria-label={title}
-          style={[
-            styles.sheet,
-            { paddingBottom: insets.bottom + 12 },
-            entranceStyle,
-          ]}
+          style={[styles.sheet, safeAreaPadding, entranceStyle]}
         >
           <View style={styles.header}>
             <View style={styles.titles}>
@@ -103,7 +89,6 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  host: { flex: 1 },
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   container: { maxHeight: '90%' },
   sheet: {

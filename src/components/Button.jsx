@@ -26,6 +26,8 @@ export function Button({
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
+      // Without a label, Android keeps "busy" as the name after the busy state ends.
+      aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       style={[
@@ -60,7 +62,7 @@ const useStyles = createStylesHook(colors => ({
   filled: { backgroundColor: colors.primary },
   destructive: { backgroundColor: colors.destructive },
   outlined: { borderWidth: 1, borderColor: colors.fieldBorder },
-  link: { paddingHorizontal: 8 },
+  link: { flexShrink: 1, paddingHorizontal: 8 },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 }));

@@ -1,14 +1,12 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeFont } from '../hooks/useIsLargeFont';
 
 /** Lays its children out in two equal columns, or in one when the font is large. */
-export function Columns({ children, ...props }) {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale >= SINGLE_COLUMN_FONT_SCALE ? '100%' : '50%';
+export function Columns({ children }) {
+  const width = useIsLargeFont() ? '100%' : '50%';
   return (
-    <View style={styles.grid} {...props}>
+    <View style={styles.grid}>
       {Children.toArray(children).map(child => (
         <View key={child.key} style={[styles.cell, { width }]}>
           {child}

@@ -19,6 +19,7 @@ export function ConfirmDialog({
       onBackdropPress={onCancel}
       onRequestClose={onCancel}
       contentStyle={styles.dialog}
+      footerStyle={styles.footer}
     >
       <Dialog.Title role="heading" style={styles.title}>
         {title}
@@ -46,6 +47,7 @@ const useStyles = createStylesHook(colors => ({
   dialog: { borderRadius: 24, backgroundColor: colors.card },
   title: { ...TEXT_VARIANTS.barTitle, color: colors.text },
   message: { ...TEXT_VARIANTS.body, color: colors.secondaryText },
+  footer: { flexWrap: 'wrap' },
   button: {
     ...TEXT_VARIANTS.button,
     paddingHorizontal: 12,

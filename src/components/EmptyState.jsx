@@ -13,7 +13,7 @@ export function EmptyState({
 }) {
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>
+      <View aria-hidden style={styles.illustration}>
         {illustration ?? (
           <IconTile icon={icon} tone="neutral" size={72} isRound />
         )}

@@ -1,13 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Snackbar } from 'react-native-paper';
 import { FeedbackContext } from '../hooks/useFeedback';
 import { useServices } from '../hooks/useRuntime';
-
-const MESSAGE_DURATION_MS = 3500;
-const UNDO_DURATION_MS = 8000;
-// Clears the tab bar and a screen's footer button.
-const SNACKBAR_POSITION = { bottom: 72, paddingHorizontal: 8 };
+import { MessageBar } from './MessageBar';
 
 /** Provides `useFeedback`. */
 export function FeedbackProvider({ ConfirmDialog, children }) {
@@ -46,23 +41,7 @@ export function FeedbackProvider({ ConfirmDialog, children }) {
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {message && (
-        <Snackbar
-          key={message.id}
-          visible
-          duration={message.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS}
-          action={
-            message.onUndo && {
-              label: t('common.undo'),
-              onPress: message.onUndo,
-            }
-          }
-          onDismiss={feedback.hideMessage}
-          wrapperStyle={SNACKBAR_POSITION}
-        >
-          {message.text}
-        </Snackbar>
-      )}
+      <MessageBar message={message} onDismiss={feedback.hideMessage} />
       {confirmation && (
         <ConfirmDialog
           isVisible

@@ -14,7 +14,8 @@ export function LockedRow({ icon, title, subtitle }) {
       title={title}
       subtitle={subtitle}
       trailing={
-        <View role="img" aria-label={t('premium.required')}>
+        // Android would flatten this view away, together with its label.
+        <View collapsable={false} role="img" aria-label={t('premium.required')}>
           <IconTile icon="lock" tone="warning" size={28} isRound />
         </View>
       }

@@ -1,11 +1,27 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../hooks/useStyles';
-import { CARD_GAP, GUTTER } from '../theme';
+import { CARD_GAP, GUTTER, TOUCH_TARGET } from '../theme';
 import { ScrollArea } from './ScrollArea';
 import { StorageBanner } from './StorageBanner';
+
+const MIN_BODY_HEIGHT = 96;
+
+/** A header or footer. It scrolls only when a large font or a low window leaves no room for the body. */
+function PinnedArea({ style, children }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.pinnedArea}
+      contentContainerStyle={style}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** The frame of a screen whose `children` scroll by themselves. `header` and `footer` stay in place. */
 export function Screen({ header, footer, children }) {
@@ -22,12 +38,12 @@ export function Screen({ header, footer, children }) {
     <View style={[styles.screen, safeAreaPadding]}>
       {/* In edge-to-edge mode, Android does not resize the window for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-        <View style={styles.header}>
+        <PinnedArea style={styles.header}>
           {header}
           <StorageBanner />
-        </View>
-        {children}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        </PinnedArea>
+        <View style={styles.body}>{children}</View>
+        {footer && <PinnedArea style={styles.footer}>{footer}</PinnedArea>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -45,6 +61,8 @@ export function ScrollScreen({ children, ...screenProps }) {
 
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  pinnedArea: { flexGrow: 0, minHeight: TOUCH_TARGET },
+  body: { flex: 1, minHeight: MIN_BODY_HEIGHT },
   header: {
     gap: 10,
     paddingHorizontal: GUTTER,

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
+import { useIsLargeFont } from '../hooks/useIsLargeFont';
 import { createStylesHook } from '../hooks/useStyles';
 import { CONTROL_RADIUS, TOUCH_TARGET } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Shows its options in a row, or in a column when the font is large. */
 export function SegmentedControl({
   label,
   options,
@@ -12,15 +14,20 @@ export function SegmentedControl({
   onChange,
 }) {
   const styles = useStyles();
+  const isRow = !useIsLargeFont();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.control, isRow && styles.row]}
+    >
       {options.map(option => (
         <Touchable
           key={option}
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={styles.touchTarget}
+          style={[styles.touchTarget, isRow && styles.equalWidth]}
         >
           <View style={[styles.segment, option === value && styles.selected]}>
             <Text
@@ -39,14 +46,14 @@ export function SegmentedControl({
 
 const useStyles = createStylesHook(colors => ({
   control: {
-    flexDirection: 'row',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: CONTROL_RADIUS,
     backgroundColor: colors.background,
   },
+  row: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
   touchTarget: {
-    flex: 1,
     minHeight: TOUCH_TARGET,
     padding: 3,
     borderRadius: CONTROL_RADIUS,

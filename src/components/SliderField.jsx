@@ -32,7 +32,7 @@ export function SliderField({
           <Text variant="row" style={styles.label}>
             {label}
           </Text>
-          <Text variant="button" color="accent" aria-live="polite">
+          <Text variant="button" color="accent" isLiveRegion>
             {valueText}
           </Text>
         </View>
@@ -46,7 +46,9 @@ export function SliderField({
           onPress={() => changeValue(value - step)}
         />
         <Slider
+          // The native slider ignores the `aria-` props.
           accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-valuenow={value}
           aria-valuetext={valueText}
           minimumValue={range.min}

@@ -11,14 +11,11 @@ const THUMB_SIZE = 20;
 /** The look of a switch. The touchable around it has the role and the state. */
 export function SwitchIndicator({ isOn }) {
   const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(isOn ? THUMB_SIZE : 0, { duration: 140 }) },
-      ],
-    }),
-    [isOn],
-  );
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_SIZE : 0, { duration: 140 }) },
+    ],
+  }));
   return (
     <View style={[styles.track, isOn && styles.activeTrack]}>
       <Animated.View

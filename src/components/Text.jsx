@@ -7,6 +7,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   isCentered,
+  isLiveRegion,
   style,
   ...props
 }) {
@@ -14,6 +15,8 @@ export function Text({
   return (
     <PaperText
       variant={variant}
+      // On Android, `aria-live` works on a View but not on a Text.
+      accessibilityLiveRegion={isLiveRegion ? 'polite' : undefined}
       style={[{ color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />

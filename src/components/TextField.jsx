@@ -44,7 +44,7 @@ export function TextField({
         {children}
       </View>
       {error && (
-        <DetailText color="error" role="alert" aria-live="polite">
+        <DetailText color="error" role="alert" isLiveRegion>
           {error}
         </DetailText>
       )}

@@ -3,7 +3,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { BottomSheetHost } from '../components/BottomSheet';
+import { BottomSheetHost } from '../components/BottomSheetHost';
 import { useFeedback } from '../hooks/useFeedback';
 import { useServices } from '../hooks/useRuntime';
 import { RootStack } from './RootStack';

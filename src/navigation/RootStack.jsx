@@ -7,11 +7,11 @@ import { BackupScreen } from '../screens/backup/BackupScreen';
 import { ChimeScreen } from '../screens/chime/ChimeScreen';
 import { ContactRuleScreen } from '../screens/contacts/ContactRuleScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
+import { PatternsScreen } from '../screens/customize/PatternsScreen';
 import { AccessStep } from '../screens/onboarding/AccessStep';
 import { WatchQuestionStep } from '../screens/onboarding/WatchQuestionStep';
 import { WatchSetupStep } from '../screens/onboarding/WatchSetupStep';
 import { PatternEditorScreen } from '../screens/patternEditor/PatternEditorScreen';
-import { PatternsScreen } from '../screens/customize/PatternsScreen';
 import { AdvancedModeGate, PremiumGate } from '../screens/premium/FeatureGates';
 import { PremiumScreen } from '../screens/premium/PremiumScreen';
 import { SetupCheckScreen } from '../screens/setupCheck/SetupCheckScreen';
@@ -67,6 +67,7 @@ export function RootStack() {
             <Stack.Screen
               name="PatternEditor"
               component={PatternEditorScreen}
+              getId={({ params }) => params?.patternId}
             />
             <Stack.Screen name="Chime" component={ChimeScreen} />
             <Stack.Screen name="Widget" component={WidgetScreen} />
@@ -81,6 +82,8 @@ export function RootStack() {
       )}
       <Stack.Screen
         name="Premium"
+        // A new stage removes the screens below, so it closes this one too.
+        navigationKey={stage}
         component={PremiumScreen}
         options={{ animation: 'slide_from_bottom' }}
       />

@@ -16,8 +16,13 @@ const TABS = {
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const safeAreaPadding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.bar, safeAreaPadding]}>
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'text' : 'secondaryText';

@@ -23,9 +23,7 @@ function LoadingState() {
   const colors = useColors();
   return (
     <EmptyState
-      illustration={
-        <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-      }
+      illustration={<ActivityIndicator size="large" color={colors.accent} />}
       title={t('apps.loading')}
     />
   );

@@ -1,72 +1,34 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { BottomSheet } from '../../components/BottomSheet';
-import { CardDivider } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { createMute, isMuted } from '../../domain/mute';
+import { isMuted } from '../../domain/mute';
 import { useClockValue, useCurrentMinute } from '../../hooks/useClockValue';
+import { useDayFormat } from '../../hooks/useDayFormat';
 import { useStore } from '../../hooks/useRuntime';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { MuteSheet } from './MuteSheet';
 
 function useIsMuted() {
   const mute = useStore(state => state.mute);
   return useClockValue(now => isMuted(mute, now));
 }
 
-function MuteOption({ icon, title, durationMin, onMuted }) {
+function useMuteEndText() {
   const { t } = useTranslation();
   const { formatTime } = useTimeFormat();
-  const muteAlerts = useStore(state => state.muteAlerts);
-  const { until } = createMute(durationMin, useCurrentMinute());
-
-  function handlePress() {
-    muteAlerts({ durationMin });
-    onMuted();
+  const { formatDayAndTime } = useDayFormat();
+  const until = useStore(state => state.mute.until);
+  const now = useCurrentMinute();
+  if (until === null) {
+    return t('mute.untilTurnedOff');
   }
-
-  return (
-    <Row
-      icon={icon}
-      title={title}
-      value={until && t('mute.until', { time: formatTime(until) })}
-      trailing={null}
-      onPress={handlePress}
-    />
-  );
-}
-
-function MuteSheet({ onClose }) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheet
-      title={t('mute.title')}
-      subtitle={t('mute.subtitle')}
-      onClose={onClose}
-    >
-      <MuteOption
-        icon="timer-outline"
-        title={t('mute.quarterHour')}
-        durationMin={15}
-        onMuted={onClose}
-      />
-      <CardDivider />
-      <MuteOption
-        icon="clock-outline"
-        title={t('mute.oneHour')}
-        durationMin={60}
-        onMuted={onClose}
-      />
-      <CardDivider />
-      <MuteOption
-        icon="bell-off-outline"
-        title={t('mute.indefinitely')}
-        durationMin={null}
-        onMuted={onClose}
-      />
-    </BottomSheet>
-  );
+  // An automation command can mute for several days.
+  const endsWithinDay = until - now < millisecondsInDay;
+  return t('mute.until', {
+    time: endsWithinDay ? formatTime(until) : formatDayAndTime(until),
+  });
 }
 
 export function MuteButton() {
@@ -90,8 +52,7 @@ export function MuteButton() {
 
 export function MuteBanner() {
   const { t } = useTranslation();
-  const { formatTime } = useTimeFormat();
-  const until = useStore(state => state.mute.until);
+  const muteEndText = useMuteEndText();
   const unmuteAlerts = useStore(state => state.unmuteAlerts);
   const isMutedNow = useIsMuted();
   if (!isMutedNow) {
@@ -102,11 +63,7 @@ export function MuteBanner() {
       tone="warning"
       icon="bell-off"
       title={t('mute.muted')}
-      message={
-        until === null
-          ? t('mute.untilTurnedOff')
-          : t('mute.until', { time: formatTime(until) })
-      }
+      message={muteEndText}
       actionLabel={t('mute.unmute')}
       onAction={unmuteAlerts}
     />

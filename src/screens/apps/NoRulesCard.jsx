@@ -15,7 +15,7 @@ export function NoRulesCard() {
     <Card>
       <EmptyState
         illustration={
-          <View aria-hidden style={styles.waveforms}>
+          <View style={styles.waveforms}>
             {ILLUSTRATED_PATTERNS.map(({ id, segments }, index) => (
               <Waveform
                 key={id}

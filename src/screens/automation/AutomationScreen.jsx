@@ -6,10 +6,10 @@ import { ScrollScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { StepList } from '../../components/StepList';
 import { useAlertSummary } from '../../hooks/useAlertSummary';
+import { useDayFormat } from '../../hooks/useDayFormat';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices, useStore } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { AccessCard } from './AccessCard';
 import { CommandsCard } from './CommandsCard';
 
@@ -17,7 +17,7 @@ const TASKER_STEPS = ['addStep', 'actionStep', 'extrasStep', 'targetStep'];
 
 function RefusalBanner() {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useTimeFormat();
+  const { formatDayAndTime } = useDayFormat();
   const refusal = useStore(state => state.automation.lastRefusal);
   if (refusal === null) {
     return null;

@@ -29,6 +29,7 @@ export function ContactRow({ rule }) {
   const deleteWithUndo = useContactDeletion();
   const pattern = usePattern(rule.patternId);
   const sound = useSound(rule.soundId);
+  // A swipe that ends on the row must not count as a press.
   const isSwiping = useRef(false);
 
   function openRule() {

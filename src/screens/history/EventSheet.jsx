@@ -7,8 +7,8 @@ import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Waveform } from '../../components/Waveform';
 import { useAlertSummary } from '../../hooks/useAlertSummary';
+import { useDayFormat } from '../../hooks/useDayFormat';
 import { useEffectiveState } from '../../hooks/useRuntime';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { findEventDestination } from './findEventDestination';
 import { OUTCOME_TONES, useEventDescription } from './useEventDescription';
 
@@ -21,7 +21,7 @@ const OUTCOME_ICONS = {
 export function EventSheet({ event, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDayAndTime } = useTimeFormat();
+  const { formatDayAndTime } = useDayFormat();
   const summarizeAlert = useAlertSummary();
   const { title, pattern, patternName, soundName } = useEventDescription(event);
   const screenName = useEffectiveState(state =>

@@ -42,11 +42,10 @@ function FilterChips({ filter, onFilterChange }) {
   );
 }
 
-export function HistoryHeader({ filter, onFilterChange }) {
+export function HistoryHeader({ filter, onFilterChange, onClear }) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
   const isEmpty = useStore(state => state.history.length === 0);
-  const clearHistory = useStore(state => state.clearHistory);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function confirmClear() {
@@ -54,7 +53,7 @@ export function HistoryHeader({ filter, onFilterChange }) {
       title: t('history.clear.title'),
       message: t('history.clear.message'),
       confirmLabel: t('common.clear'),
-      onConfirm: clearHistory,
+      onConfirm: onClear,
     });
   }
 

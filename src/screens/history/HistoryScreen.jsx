@@ -4,8 +4,8 @@ import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { filterHistory, groupHistoryByDay } from '../../domain/history';
+import { useDayFormat } from '../../hooks/useDayFormat';
 import { useStore } from '../../hooks/useRuntime';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { EventRow } from './EventRow';
 import { EventSheet } from './EventSheet';
 import { HistoryHeader } from './HistoryHeader';
@@ -14,15 +14,27 @@ const NO_FILTER = { outcome: null, packageName: null };
 
 export function HistoryScreen() {
   const { t } = useTranslation();
-  const { formatDay } = useTimeFormat();
+  const { formatDay } = useDayFormat();
   const history = useStore(state => state.history);
+  const clearHistory = useStore(state => state.clearHistory);
   const [filter, setFilter] = useState(NO_FILTER);
   const [selectedEvent, setSelectedEvent] = useState(null);
   const days = useMemo(() => groupHistoryByDay(history), [history]);
 
+  function clearHistoryAndFilter() {
+    clearHistory();
+    setFilter(NO_FILTER);
+  }
+
   return (
     <Screen
-      header={<HistoryHeader filter={filter} onFilterChange={setFilter} />}
+      header={
+        <HistoryHeader
+          filter={filter}
+          onFilterChange={setFilter}
+          onClear={clearHistoryAndFilter}
+        />
+      }
     >
       {history.length === 0 ? (
         <EmptyState

@@ -42,12 +42,9 @@ export function TapPad({
     onBegin: onPressStart,
     onFinalize: onPressEnd,
   });
-  const pressScale = useAnimatedStyle(
-    () => ({
-      transform: [{ scale: withTiming(isPressed ? 1.1 : 1, { duration: 90 }) }],
-    }),
-    [isPressed],
-  );
+  const pressScale = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(isPressed ? 1.1 : 1, { duration: 90 }) }],
+  }));
 
   return (
     <GestureDetector gesture={gesture}>

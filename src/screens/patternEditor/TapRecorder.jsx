@@ -33,6 +33,15 @@ export function TapRecorder({ draft }) {
     return () => clearInterval(intervalId);
   }, [isPressed]);
 
+  // The gesture does not end when the screen closes during a hold.
+  useEffect(() => {
+    return () => {
+      if (pressTime.current !== null) {
+        playback.stopPlayback();
+      }
+    };
+  }, [playback]);
+
   function startTap() {
     pressTime.current = performance.now();
     setCurrentTap({ startTime: pressTime.current, endTime: pressTime.current });

@@ -16,7 +16,7 @@ export function WaveformCard({ segments }) {
     <Card
       title={t('patternEditor.yourPattern')}
       accessory={
-        <CardTitle aria-live="polite">
+        <CardTitle isLiveRegion>
           {t('patternEditor.pulses', { count: listPulses(segments).length })}
         </CardTitle>
       }

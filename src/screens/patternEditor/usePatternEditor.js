@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   findPatternNameError,
@@ -41,7 +41,7 @@ export function usePatternEditor(patternId) {
   const { showMessage, requestConfirmation, runTask } = useFeedback();
   const saveCustomPattern = useStore(state => state.saveCustomPattern);
   const deleteCustomPattern = useStore(state => state.deleteCustomPattern);
-  const useCount = useStore(state => countPatternUses(state, patternId));
+  const referenceCount = useStore(state => countPatternUses(state, patternId));
   const pattern = usePattern(patternId);
   const otherNames = usePatterns()
     .filter(other => other.id !== patternId)
@@ -53,6 +53,8 @@ export function usePatternEditor(patternId) {
   );
   const [name, setName] = useState(initialName);
   const [isFinished, setIsFinished] = useState(false);
+  // The second press of a double tap on Save then replaces what the first one added.
+  const savedId = useRef(patternId);
 
   const describeError = error =>
     error && t(`patternEditor.errors.${error}`, LIMITS);
@@ -86,7 +88,11 @@ export function usePatternEditor(patternId) {
       showMessage(patternError || nameError);
       return;
     }
-    saveCustomPattern({ id: patternId, name, segments: draft.segments });
+    savedId.current = saveCustomPattern({
+      id: savedId.current,
+      name,
+      segments: draft.segments,
+    });
     showMessage(t('patternEditor.saved'));
     setIsFinished(true);
   }
@@ -95,8 +101,8 @@ export function usePatternEditor(patternId) {
     requestConfirmation({
       title: t('common.deleteTitle', { name: pattern.name }),
       message:
-        useCount > 0
-          ? t('patternEditor.deleteInUse', { count: useCount })
+        referenceCount > 0
+          ? t('patternEditor.deleteInUse', { count: referenceCount })
           : t('common.cannotUndo'),
       confirmLabel: t('common.delete'),
       onConfirm() {

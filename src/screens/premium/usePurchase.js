@@ -5,6 +5,9 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useIsPremium, useServices, useStore } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
 
+// The store holds the other statuses, which can change after the request.
+const FAILURE_STATUSES = ['cancelled', 'unavailable', 'notOwned'];
+
 /** Closes the screen when Premium unlocks, which a pending purchase can do at any time. */
 function useReturnOnUnlock() {
   const { t } = useTranslation();
@@ -33,12 +36,15 @@ function selectEntitlementStatus({ entitlement, isPurchasePending }) {
 export function usePurchase() {
   const { purchases } = useServices();
   const entitlementStatus = useStore(selectEntitlementStatus);
-  const [requestStatus, setRequestStatus] = useState(null);
+  const [failureStatus, setFailureStatus] = useState(null);
   const [price, setPrice] = useState(null);
 
   async function sendRequest(request) {
-    setRequestStatus(null);
-    setRequestStatus(await request());
+    setFailureStatus(null);
+    const status = await request();
+    if (FAILURE_STATUSES.includes(status)) {
+      setFailureStatus(status);
+    }
   }
 
   const [buyPremium, isBuying] = useTask(() =>
@@ -55,7 +61,7 @@ export function usePurchase() {
 
   return {
     price,
-    status: entitlementStatus ?? requestStatus,
+    status: entitlementStatus ?? failureStatus,
     buyPremium,
     isBuying,
     restorePurchase,

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
+import { useDayFormat } from '../../hooks/useDayFormat';
 import { useServices, useStore } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { StatusIcon } from './StatusIcon';
 
 function FixButton({ checkId }) {
@@ -34,7 +34,7 @@ function FixButton({ checkId }) {
 
 export function CheckRow({ check: { id, isPassing } }) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useTimeFormat();
+  const { formatDayAndTime } = useDayFormat();
   const lastNotificationTime = useStore(state =>
     id === 'listener' && isPassing ? state.lastNotificationTime : null,
   );

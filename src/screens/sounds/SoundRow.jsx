@@ -11,14 +11,14 @@ function DeleteButton({ sound: { id, name } }) {
   const { t } = useTranslation();
   const { sounds } = useServices();
   const { requestConfirmation, runTask } = useFeedback();
-  const useCount = useStore(state => countSoundUses(state, id));
+  const referenceCount = useStore(state => countSoundUses(state, id));
 
   function confirmDeletion() {
     requestConfirmation({
       title: t('common.deleteTitle', { name }),
       message:
-        useCount > 0
-          ? t('sounds.deleteInUse', { count: useCount })
+        referenceCount > 0
+          ? t('sounds.deleteInUse', { count: referenceCount })
           : t('common.cannotUndo'),
       confirmLabel: t('common.delete'),
       onConfirm: () => runTask(() => sounds.deleteSound(id)),
