@@ -1,11 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { flushMicrotasks } from '../dev/flushMicrotasks';
 import { App } from '../src/App';
 import { ConfirmDialog } from '../src/components/ConfirmDialog';
-import { startTestRuntime } from './startTestRuntime';
+import { createTestAdapters, startRuntimeOn } from './startTestRuntime';
 
 // Long enough for navigation, list batches and fades; shorter than a snackbar stays.
 const ANIMATION_MS = 400;
+const CLOCK_POLL_MS = 1000;
 
 /** Runs `action`, such as a fake's control, then lets the runtime and the screens settle. */
 export async function runAndSettle(action = () => {}) {
@@ -22,10 +24,25 @@ export async function renderRuntime(runtime) {
   return runtime;
 }
 
+export async function renderAppOn(adapters) {
+  return renderRuntime(await startRuntimeOn(adapters));
+}
+
 /** Renders the whole app. It takes the options of `createTestAdapters`. */
 export async function renderApp(options) {
-  return renderRuntime(await startTestRuntime(options));
+  return renderAppOn(await createTestAdapters(options));
 }
+
+// A `name` matches the control's label or any one text inside it.
+export const getButton = name => screen.getByRole('button', { name });
+
+export const queryButton = name => screen.queryByRole('button', { name });
+
+export const getHeading = name => screen.getByRole('heading', { name });
+
+export const getRadio = name => screen.getByRole('radio', { name });
+
+export const getSwitch = name => screen.getByRole('switch', { name });
 
 export async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -34,9 +51,40 @@ export async function pressControl(role, name) {
 
 export const pressButton = name => pressControl('button', name);
 
+export const pressRadio = name => pressControl('radio', name);
+
+export const pressSwitch = name => pressControl('switch', name);
+
 export const openTab = name => pressControl('tab', name);
 
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await runAndSettle();
+}
+
+/** Delivers every press before the next render, as Android does while JavaScript is busy. */
+export function pressButtonsAtOnce(...names) {
+  const buttons = names.map(getButton);
+  return runAndSettle(() => buttons.forEach(button => fireEvent.press(button)));
+}
+
+export function pressHardwareBack() {
+  return runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export async function moveSlider(label, value) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await runAndSettle();
+}
+
+export function postNotification({ notificationListener }, notification) {
+  return runAndSettle(() =>
+    notificationListener.postNotification(notification),
+  );
+}
+
+/** Advances the phone's clock, then lets the screens poll it. */
+export async function advanceClock({ clock }, durationMs) {
+  await runAndSettle(() => clock.advanceTime(durationMs));
+  await runAndSettle(() => jest.advanceTimersByTime(CLOCK_POLL_MS));
 }
