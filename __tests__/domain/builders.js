@@ -29,7 +29,7 @@ export function createNotification(fields) {
   return {
     ...chatNotification,
     personUri: null,
-    postedAt: 1,
+    postedAt: 1000,
     groupKey: null,
     messages: [],
     isGroupSummary: false,

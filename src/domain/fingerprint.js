@@ -13,19 +13,33 @@ function computeDigest(text) {
   return digest;
 }
 
+/** Returns the timestamp of the last incoming message if it arrived after the one at `seenTime`, else `seenTime`. */
+function getNewestMessageTime(notification, seenTime) {
+  const times = listIncomingMessages(notification).map(
+    ({ timestamp }) => timestamp,
+  );
+  const lastTime = times.at(-1) ?? seenTime;
+  // Senders set timestamps, so a later message can have an earlier one: it was
+  // delivered late, or the seen message came from a clock that is ahead.
+  const hasArrivedLater =
+    seenTime === null ||
+    lastTime > seenTime ||
+    times.includes(seenTime) ||
+    seenTime > notification.postedAt;
+  return hasArrivedLater ? lastTime : seenTime;
+}
+
 /** Returns what identifies the event in `notification`. `previous` is its key's fingerprint, if any. */
 export function createFingerprint(notification, previous) {
   const { key, eventTime, title, text } = notification;
-  const messageTimes = [
-    ...listIncomingMessages(notification).map(({ timestamp }) => timestamp),
-    previous?.newestMessageTime ?? null,
-  ].filter(time => time !== null);
   return {
     key,
     eventTime,
     digest: computeDigest(`${title}\n${text}`),
-    newestMessageTime:
-      messageTimes.length > 0 ? Math.max(...messageTimes) : null,
+    newestMessageTime: getNewestMessageTime(
+      notification,
+      previous?.newestMessageTime ?? null,
+    ),
   };
 }
 
