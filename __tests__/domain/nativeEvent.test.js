@@ -28,3 +28,16 @@ it('refuses an unknown type', () => {
     'invalid type',
   );
 });
+
+it('keeps the valid active notifications beside a malformed one', () => {
+  const event = parseNativeEvent({
+    type: 'listenerConnected',
+    monotonicTime: 1,
+    activeNotifications: [
+      { key: 'malformed' },
+      createNotification({ key: 'valid' }),
+    ],
+  });
+
+  expect(event.activeNotifications).toMatchObject([{ key: 'valid' }]);
+});

@@ -30,7 +30,13 @@ const FIELDS_BY_TYPE = {
     key: v.string(),
     isSnoozed: v.optional(v.boolean(), false),
   },
-  listenerConnected: { activeNotifications: v.array(notificationSchema) },
+  listenerConnected: {
+    // A malformed notification is left out, so that it loses no other.
+    activeNotifications: v.pipe(
+      v.array(v.fallback(v.nullable(notificationSchema), null)),
+      v.filterItems(notification => notification !== null),
+    ),
+  },
   listenerDisconnected: {},
   accessRevoked: {},
   alarmFired: {},
