@@ -17,6 +17,7 @@ import { createFakeSoundFiles } from './fakeSoundFiles';
 import { createFakeSoundPlayer } from './fakeSoundPlayer';
 import { createFakeSpeechEngine } from './fakeSpeechEngine';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeSystemTheme } from './fakeSystemTheme';
 import { createFakeSystemUi } from './fakeSystemUi';
 import { createFakeTestNotification } from './fakeTestNotification';
 import { createFakeTimePicker } from './fakeTimePicker';
@@ -61,6 +62,7 @@ export function createFakeAdapters({
     soundPlayer: createFakeSoundPlayer({ clock }),
     speechEngine: createFakeSpeechEngine({ clock }),
     storage: createFakeStorage(),
+    systemTheme: createFakeSystemTheme(),
     systemUi,
     testNotification: createFakeTestNotification({
       clock,

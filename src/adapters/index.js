@@ -17,6 +17,7 @@ export { soundFiles } from './soundFiles';
 export { soundPlayer } from './soundPlayer';
 export { speechEngine } from './speechEngine';
 export { storage } from './storage';
+export { systemTheme } from './systemTheme';
 export { testNotification } from './testNotification';
 export { timePicker } from './timePicker';
 export { vibrator } from './vibrator';

@@ -1,4 +1,5 @@
 import { createDispatcher } from './dispatcher';
+import { startAppearance } from './features/appearance';
 import { startAppList } from './features/appList';
 import { startAutomation } from './features/automation';
 import { createBackup } from './features/backup';
@@ -57,6 +58,7 @@ function startFeatures(context) {
     speech,
   });
   startMute(context, { speech });
+  startAppearance(context);
   startChime(context);
   startDisconnectAlertSync(context);
 
