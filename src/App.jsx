@@ -43,7 +43,7 @@ function HydrationGate({ children }) {
 export function App({ runtime, ConfirmDialog }) {
   return (
     <RuntimeContext value={runtime}>
-      <I18nextProvider i18n={runtime.i18n}>
+      <I18nextProvider i18n={runtime.getI18n()}>
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider>
             <HydrationGate>

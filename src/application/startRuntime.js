@@ -43,7 +43,7 @@ function createContext(adapters) {
     playbackQueue,
     ...createAlertDelivery({ adapters, store, watchClient, playbackQueue }),
     scheduler: startScheduler({ adapters, store, dispatcher }),
-    i18n: startLocalization({ adapters, store, dispatcher }),
+    ...startLocalization({ adapters, store, dispatcher }),
   };
 }
 
@@ -96,10 +96,10 @@ function startFeatures(context) {
 export function startRuntime(adapters) {
   const context = createContext(adapters);
   const services = startFeatures(context);
-  const { store, i18n, persistence, dispatcher } = context;
+  const { store, getI18n, persistence, dispatcher } = context;
   const ready = persistence.hydration.then(() => {
     store.setState({ isHydrated: true });
     return dispatcher.startDispatching();
   });
-  return { store, services, i18n, ready };
+  return { store, services, getI18n, ready };
 }

@@ -13,18 +13,18 @@ it.each([
     const adapters = await createTestAdapters({ settings: { language } });
     adapters.deviceInfo.languageTags = ['de-AT'];
 
-    const { i18n } = await startRuntimeOn(adapters);
+    const { getI18n } = await startRuntimeOn(adapters);
 
-    expect(i18n.language).toBe(expectedLanguage);
+    expect(getI18n().language).toBe(expectedLanguage);
   },
 );
 
 it('applies a changed setting at once', async () => {
-  const { i18n, store } = await startTestRuntime();
+  const { getI18n, store } = await startTestRuntime();
 
   store.getState().updateSettings({ language: 'es' });
 
-  expect(i18n.language).toBe('es');
+  expect(getI18n().language).toBe('es');
 });
 
 it('follows the phone when the app resumes', async () => {

@@ -90,14 +90,16 @@ it('is silent after a mute during the vibration', async () => {
 });
 
 it('speaks the sample while muted', async () => {
-  const { adapters, services, i18n } = await startWithSpeech({
+  const { adapters, services, getI18n } = await startWithSpeech({
     mute: { muted: true },
   });
 
   services.speech.speakSample();
   await flushMicrotasks();
 
-  expect(adapters.speechEngine.spokenTexts).toEqual([i18n.t('speech.sample')]);
+  expect(adapters.speechEngine.spokenTexts).toEqual([
+    getI18n().t('speech.sample'),
+  ]);
 });
 
 describe('without a speech engine', () => {

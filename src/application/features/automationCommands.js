@@ -14,7 +14,7 @@ import { PRESET_PATTERNS } from '../../domain/patterns';
 export function createAutomationCommands({
   adapters,
   store,
-  i18n,
+  translateText,
   deliverAlert,
 }) {
   const { muteAlerts, unmuteAlerts, toggleMute, updateAppRule } =
@@ -24,7 +24,7 @@ export function createAutomationCommands({
   function listNamedPatterns() {
     const presets = PRESET_PATTERNS.map(({ id }) => ({
       id,
-      name: i18n.t(`presets.${id}`),
+      name: translateText(`presets.${id}`),
     }));
     return [...presets, ...store.getState().customPatterns];
   }

@@ -2,26 +2,37 @@ import { createInstance } from 'i18next';
 import { DEFAULT_LANGUAGE, resolveLanguage } from '../../domain/language';
 import { resources } from '../../locales';
 
-/** Returns the i18next instance, which follows the language setting and the phone. */
-export function startLocalization({ adapters, store, dispatcher }) {
-  const { deviceInfo } = adapters;
+function createI18n(language) {
   const i18n = createInstance();
   i18n.init({
     resources,
-    lng: DEFAULT_LANGUAGE,
+    lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
     // Asynchronous initialization uses setTimeout.
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  return i18n;
+}
+
+/** Follows the language setting and the phone's language and clock format. */
+export function startLocalization({ adapters, store, dispatcher }) {
+  const { deviceInfo } = adapters;
+  let i18n = null;
+
+  /** Creates the i18next instance on first use, so that it does not delay the first vibration. */
+  function getI18n() {
+    i18n ??= createI18n(store.getState().language);
+    return i18n;
+  }
 
   function applyLocale() {
     const language = resolveLanguage(
       store.getState().settings.language,
       deviceInfo.getLanguageTags(),
     );
-    if (language !== i18n.language) {
-      i18n.changeLanguage(language);
+    if (language !== store.getState().language) {
+      i18n?.changeLanguage(language);
     }
     store.setState({ language, is24HourFormat: deviceInfo.is24HourFormat() });
   }
@@ -35,5 +46,5 @@ export function startLocalization({ adapters, store, dispatcher }) {
   });
   dispatcher.addEventHandler(['appResumed'], applyLocale);
 
-  return i18n;
+  return { getI18n, translateText: (key, values) => getI18n().t(key, values) };
 }

@@ -11,7 +11,7 @@ export function startSetupCheck({
   adapters,
   store,
   dispatcher,
-  i18n,
+  translateText,
   deliverAlert,
 }) {
   const { testNotification, clock } = adapters;
@@ -35,9 +35,9 @@ export function startSetupCheck({
     const [notification] = await Promise.all([
       waitWithTimeout(clock, ownNotifications, LISTENER_TIMEOUT_MS),
       testNotification.post({
-        channelName: i18n.t('setupCheck.title'),
-        title: i18n.t('setupCheck.notification.title'),
-        body: i18n.t('setupCheck.notification.body'),
+        channelName: translateText('setupCheck.title'),
+        title: translateText('setupCheck.notification.title'),
+        body: translateText('setupCheck.notification.body'),
       }),
     ]);
     await testNotification.cancel();

@@ -8,7 +8,7 @@ import { createSpeechQueue } from './speechQueue';
 
 /** Decides what is read aloud after an alert's vibration has ended. */
 export function createSpeech(context) {
-  const { adapters, store, i18n } = context;
+  const { adapters, store, translateText } = context;
   const { enqueueText, speakImmediately, stopSpeech } =
     createSpeechQueue(context);
   const getState = () => getEffectiveState(store.getState());
@@ -38,8 +38,8 @@ export function createSpeech(context) {
       );
       await speakImmediately(
         name === ''
-          ? i18n.t('speech.unknownCaller')
-          : i18n.t('speech.caller', { name }),
+          ? translateText('speech.unknownCaller')
+          : translateText('speech.caller', { name }),
       );
     }
   }
@@ -53,7 +53,7 @@ export function createSpeech(context) {
   return {
     readNotification,
     announceCaller,
-    speakSample: () => speakImmediately(i18n.t('speech.sample')),
+    speakSample: () => speakImmediately(translateText('speech.sample')),
     stopSpeech,
     refreshAvailability,
   };

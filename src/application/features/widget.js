@@ -2,7 +2,7 @@ import { isMuted } from '../../domain/mute';
 import { formatClockTime } from '../../domain/timeFormat';
 
 /** Keeps the home-screen widget current and handles its taps. */
-export function startWidget({ adapters, store, dispatcher, i18n }) {
+export function startWidget({ adapters, store, dispatcher, translateText }) {
   const { widget, clock } = adapters;
 
   function getWidgetState({ entitlement, mute }) {
@@ -17,11 +17,15 @@ export function startWidget({ adapters, store, dispatcher, i18n }) {
     const state = getWidgetState(store.getState());
     const subtitle =
       state === 'muted' && mute.until !== null
-        ? i18n.t('widget.content.mutedUntil', {
+        ? translateText('widget.content.mutedUntil', {
             time: formatClockTime(mute.until, is24HourFormat),
           })
-        : i18n.t(`widget.content.${state}.subtitle`);
-    return { state, title: i18n.t(`widget.content.${state}.title`), subtitle };
+        : translateText(`widget.content.${state}.subtitle`);
+    return {
+      state,
+      title: translateText(`widget.content.${state}.title`),
+      subtitle,
+    };
   }
 
   const updateWidget = () => widget.setContent(getContent());
