@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView } from 'react-native';
 import { pressButton, renderApp, runAndSettle } from '../../test/renderApp';
 
 const MESSAGE = 'Played on your phone';
@@ -30,4 +31,24 @@ it('disappears when a sheet opens', async () => {
   expect(
     screen.queryByText(MESSAGE, { includeHiddenElements: true }),
   ).toBeNull();
+});
+
+it('moves above the keyboard', async () => {
+  const [overlay] = screen
+    .UNSAFE_getAllByType(KeyboardAvoidingView)
+    .at(-1)
+    .findAllByType('View');
+  const layout = { x: 0, y: 0, width: 390, height: 844 };
+  await runAndSettle(() =>
+    fireEvent(overlay, 'layout', { nativeEvent: { layout }, persist() {} }),
+  );
+
+  await runAndSettle(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { screenY: 544 },
+    }),
+  );
+
+  expect(overlay).toHaveTextContent(MESSAGE);
+  expect(overlay).toHaveStyle({ paddingBottom: 300 });
 });

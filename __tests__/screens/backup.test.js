@@ -98,6 +98,7 @@ describe('Import', () => {
 
   it.each([
     [/not a Thrum backup/, '{"name":"other"}'],
+    [/not saved as UTF-8/, backupText.replace('é', '\ufffd')],
     [/damaged or incomplete/, backupText.slice(0, -9)],
     [
       /damaged at “settings.delaySec”/,

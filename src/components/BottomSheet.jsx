@@ -13,6 +13,7 @@ import { useFeedback } from '../hooks/useFeedback';
 import { createStylesHook } from '../hooks/useStyles';
 import { GUTTER } from '../theme';
 import { useSheetRegistration } from './BottomSheetHost';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { ScrollArea } from './ScrollArea';
 import { DetailText, Text } from './Text';
@@ -84,6 +85,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
           <ScrollArea>{children}</ScrollArea>
         </Animated.View>
       </Modal>
+      <DoubleTapGuard />
     </Portal>
   );
 }

@@ -30,6 +30,7 @@ const useStyles = createStylesHook(colors => ({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
+    paddingVertical: 3,
     borderRadius: PILL_RADIUS,
   },
   chip: {

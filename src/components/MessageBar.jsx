@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { GUTTER } from '../theme';
 
 const MESSAGE_DURATION_MS = 3500;
@@ -12,6 +13,8 @@ const UNDO_DURATION_MS = 8000;
  */
 export function MessageBar({ message, onDismiss }) {
   const { t } = useTranslation();
+  // Under a custom theme, Paper does not read this setting itself.
+  const animation = { scale: useReducedMotion() ? 0 : 1 };
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -29,6 +32,7 @@ export function MessageBar({ message, onDismiss }) {
             }
           }
           onDismiss={onDismiss}
+          theme={{ animation }}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}
         >

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeFont } from '../hooks/useIsLargeFont';
 import { GUTTER } from '../theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -20,6 +21,9 @@ export function Row({
   children,
   ...touchableProps
 }) {
+  const isLargeFont = useIsLargeFont();
+  // A large font fits too few characters on a line to truncate it.
+  const getLineLimit = lineCount => (isLargeFont ? undefined : lineCount);
   const hasChevron = trailing === undefined && onPress && !disabled;
   const content = (
     <>
@@ -32,17 +36,23 @@ export function Row({
         <Text
           variant="row"
           color={disabled ? 'secondaryText' : 'text'}
-          numberOfLines={titleLineCount}
+          numberOfLines={getLineLimit(titleLineCount)}
         >
           {title}
         </Text>
         {subtitle ? (
-          <DetailText numberOfLines={subtitleLineCount}>{subtitle}</DetailText>
+          <DetailText numberOfLines={getLineLimit(subtitleLineCount)}>
+            {subtitle}
+          </DetailText>
         ) : null}
         {children}
       </View>
       {value ? (
-        <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+        <Text
+          color="secondaryText"
+          numberOfLines={getLineLimit(1)}
+          style={styles.value}
+        >
           {value}
         </Text>
       ) : null}

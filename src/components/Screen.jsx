@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../hooks/useStyles';
 import { CARD_GAP, GUTTER, TOUCH_TARGET } from '../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScrollArea } from './ScrollArea';
 import { StorageBanner } from './StorageBanner';
 
@@ -45,6 +46,7 @@ export function Screen({ header, footer, children }) {
         <View style={styles.body}>{children}</View>
         {footer && <PinnedArea style={styles.footer}>{footer}</PinnedArea>}
       </KeyboardAvoidingView>
+      {!isAboveTabBar && <DoubleTapGuard />}
     </View>
   );
 }

@@ -46,7 +46,7 @@ export function SliderField({
           onPress={() => changeValue(value - step)}
         />
         <Slider
-          // The native slider ignores the `aria-` props.
+          // Android's slider reads only the `accessibility` props, and the preview's only `aria-value`.
           accessibilityLabel={label}
           accessibilityValue={{ text: valueText }}
           aria-valuenow={value}

@@ -7,7 +7,12 @@ export function SubjectHeader({ image, title, subtitle, children }) {
     <View style={styles.header}>
       {image}
       <View style={styles.texts}>
-        <Text variant="headline" role="heading" numberOfLines={2}>
+        <Text
+          variant="headline"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
         {subtitle ? <DetailText>{subtitle}</DetailText> : null}
