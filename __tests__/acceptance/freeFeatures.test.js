@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   openTab,
+  postNotification,
   pressButton,
   pressControl,
   renderApp,
@@ -11,12 +12,6 @@ import {
   chatRule,
   getPresetSegments,
 } from '../../test/testData';
-
-function postNotification({ notificationListener }, notification) {
-  return runAndSettle(() =>
-    notificationListener.postNotification(notification),
-  );
-}
 
 it('acceptance 1: onboarding leads to Home with no rules once access is granted', async () => {
   const { adapters } = await renderApp({

@@ -29,14 +29,16 @@ export function CardList({
           )}
         </View>
       )}
-      renderItem={({ item, index }) => (
-        <View style={styles.segment}>
+      renderItem={({ item, index, section }) => (
+        <View
+          style={[
+            styles.segment,
+            index === section.data.length - 1 && styles.bottom,
+          ]}
+        >
           {index > 0 && <CardDivider />}
           {renderRow(item)}
         </View>
-      )}
-      renderSectionFooter={() => (
-        <View style={[styles.segment, styles.bottom]} />
       )}
       ListHeaderComponent={header || null}
       ListHeaderComponentStyle={styles.header}
@@ -66,8 +68,7 @@ const useStyles = createStylesHook(colors => ({
     borderTopRightRadius: CARD_RADIUS,
   },
   bottom: {
-    height: CARD_RADIUS,
-    marginTop: -CARD_RADIUS / 2,
+    overflow: 'hidden',
     marginBottom: CARD_GAP,
     borderBottomWidth: 1,
     borderBottomLeftRadius: CARD_RADIUS,

@@ -24,5 +24,11 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: CONTROL_RADIUS,
     backgroundColor: colors.background,
   },
-  text: { flex: 1, minWidth: 0, paddingVertical: 6, fontFamily: 'monospace' },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: 6,
+    fontFamily: 'monospace',
+    fontSize: 12,
+  },
 }));

@@ -27,7 +27,9 @@ export function TimeField({ label, timeOfDay, onChange }) {
   return (
     <Touchable onPress={() => runTask(pickTime)} style={styles.field}>
       <DetailText>{label}</DetailText>
-      <Text variant="headline">{formatTime(parseTimeOfDay(timeOfDay))}</Text>
+      <Text variant={is24Hour ? 'headline' : 'barTitle'}>
+        {formatTime(parseTimeOfDay(timeOfDay))}
+      </Text>
     </Touchable>
   );
 }
