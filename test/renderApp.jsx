@@ -18,14 +18,11 @@ export async function runAndSettle(action = () => {}) {
   await act(async () => jest.advanceTimersByTime(ANIMATION_MS));
 }
 
-export async function renderRuntime(runtime) {
+export async function renderAppOn(adapters) {
+  const runtime = await startRuntimeOn(adapters);
   render(<App runtime={runtime} ConfirmDialog={ConfirmDialog} />);
   await runAndSettle();
   return runtime;
-}
-
-export async function renderAppOn(adapters) {
-  return renderRuntime(await startRuntimeOn(adapters));
 }
 
 /** Renders the whole app. It takes the options of `createTestAdapters`. */

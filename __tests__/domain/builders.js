@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createNotification as fillNotificationFields } from '../../dev/fakeNotificationListener';
 import { appRuleSchema, contactRuleSchema } from '../../src/domain/schemas';
 import { DEFAULT_STORED_STATE } from '../../src/domain/storedSlices';
 import { chatNotification } from '../../test/testData';
@@ -26,20 +27,9 @@ export function createState({
 }
 
 export function createNotification(fields) {
-  return {
+  return fillNotificationFields({
     ...chatNotification,
-    personUri: null,
     postedAt: 1000,
-    groupKey: null,
-    messages: [],
-    isGroupSummary: false,
-    isOngoing: false,
-    onlyAlertOnce: false,
-    hasProgress: false,
-    isMedia: false,
-    isRingingCall: false,
-    isSilent: false,
-    bypassesDnd: false,
     ...fields,
-  };
+  });
 }

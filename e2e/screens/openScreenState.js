@@ -42,6 +42,7 @@ async function openScreenState(
   await page.reload();
   await app.getByRole('heading').first().waitFor();
   for (const runStep of steps) {
+    await waitForAnimations(page);
     await runStep({ app, page, simulator, t });
   }
   // Removes the hover highlight, which a phone does not have.

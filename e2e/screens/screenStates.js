@@ -293,7 +293,7 @@ const SCREEN_STATES = [
   ),
   defineState(
     'setup-check-test-lost',
-    RESTRICTED_PHONE,
+    addDeviceState(SAMPLE_USER, { isAccessGranted: false }),
     sendTestNotification,
     scrollToText('setupCheck.report.notReceived.title'),
   ),

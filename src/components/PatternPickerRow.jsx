@@ -8,7 +8,7 @@ import { CardContent } from './Card';
 import { Icon } from './Icon';
 import { PatternPicker } from './PatternPicker';
 import { Row } from './Row';
-import { Waveform } from './Waveform';
+import { RowWaveform } from './Waveform';
 
 export function PatternPickerRow({ title, patternId, onChange }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function PatternPickerRow({ title, patternId, onChange }) {
         subtitle={pattern.name}
         trailing={
           <>
-            <Waveform segments={pattern.segments} width={64} />
+            <RowWaveform segments={pattern.segments} />
             <Icon name="chevron-right" size={20} />
           </>
         }

@@ -1,9 +1,12 @@
 import { View } from 'react-native';
 import { useIsLargeFont } from '../hooks/useIsLargeFont';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createStylesHook } from '../hooks/useStyles';
 import { CONTROL_RADIUS, TOUCH_TARGET } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_REGULAR_OPTION_COUNT = 3;
 
 /** Shows its options in a row, or in a column when the font is large. */
 export function SegmentedControl({
@@ -15,6 +18,8 @@ export function SegmentedControl({
 }) {
   const styles = useStyles();
   const isRow = !useIsLargeFont();
+  const isCompact =
+    useIsNarrowWindow() && isRow && options.length > MAX_REGULAR_OPTION_COUNT;
   return (
     <View
       role="radiogroup"
@@ -31,7 +36,7 @@ export function SegmentedControl({
         >
           <View style={[styles.segment, option === value && styles.selected]}>
             <Text
-              variant="label"
+              variant={isCompact ? 'caption' : 'label'}
               color={option === value ? 'onPrimary' : 'neutral'}
               isCentered
             >
@@ -61,7 +66,7 @@ const useStyles = createStylesHook(colors => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: 2,
+    paddingVertical: 2,
     borderRadius: CONTROL_RADIUS - 3,
   },
   selected: { backgroundColor: colors.primary },

@@ -101,6 +101,11 @@ export function Waveform({
   );
 }
 
+/** The waveform at the end of a row. */
+export function RowWaveform(props) {
+  return <Waveform width="21%" {...props} />;
+}
+
 const styles = StyleSheet.create({
   waveform: { justifyContent: 'center', overflow: 'hidden' },
   baseline: { height: 2, borderRadius: 1 },

@@ -62,7 +62,13 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 10 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: 10,
+  },
   indicator: {
     width: 60,
     height: 30,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppIcon } from '../../components/AppIcon';
 import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
-import { Waveform } from '../../components/Waveform';
+import { RowWaveform } from '../../components/Waveform';
 import { findAppRule } from '../../domain/appRules';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePattern, useSound } from '../../hooks/useLibrary';
@@ -30,7 +30,7 @@ function useRuleSummary(rule, globalPatternId) {
     return {
       subtitle: names.filter(Boolean).slice(0, 2).join(' · '),
       trailing: pattern ? (
-        <Waveform segments={pattern.segments} width={72} />
+        <RowWaveform segments={pattern.segments} />
       ) : undefined,
     };
   }
@@ -47,9 +47,7 @@ function useRuleSummary(rule, globalPatternId) {
   }
   return {
     subtitle: `${pattern.name} · ${t('apps.globalRule')}`,
-    trailing: (
-      <Waveform segments={pattern.segments} color="inactive" width={72} />
-    ),
+    trailing: <RowWaveform segments={pattern.segments} color="inactive" />,
   };
 }
 

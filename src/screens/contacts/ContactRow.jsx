@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { Waveform } from '../../components/Waveform';
+import { RowWaveform } from '../../components/Waveform';
 import { usePattern, useSound } from '../../hooks/useLibrary';
 import { createStylesHook } from '../../hooks/useStyles';
 import { ContactAvatar } from './ContactAvatar';
@@ -56,9 +56,7 @@ export function ContactRow({ rule }) {
           .filter(Boolean)
           .join(' · ')}
         trailing={
-          pattern ? (
-            <Waveform segments={pattern.segments} width={72} />
-          ) : undefined
+          pattern ? <RowWaveform segments={pattern.segments} /> : undefined
         }
         onPress={openRule}
       />

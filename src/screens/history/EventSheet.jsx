@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { CardContent } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
-import { Waveform } from '../../components/Waveform';
+import { RowWaveform } from '../../components/Waveform';
 import { useAlertSummary } from '../../hooks/useAlertSummary';
 import { useDayFormat } from '../../hooks/useDayFormat';
 import { useEffectiveState } from '../../hooks/useRuntime';
@@ -60,9 +60,7 @@ export function EventSheet({ event, onClose }) {
           icon="vibrate"
           title={patternName}
           subtitle={t('common.vibration')}
-          trailing={
-            pattern && <Waveform segments={pattern.segments} width={72} />
-          }
+          trailing={pattern && <RowWaveform segments={pattern.segments} />}
         />
       )}
       {soundName && (

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { useDayFormat } from '../../hooks/useDayFormat';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useServices, useStore } from '../../hooks/useRuntime';
 import { useTask } from '../../hooks/useTask';
 import { StatusIcon } from './StatusIcon';
@@ -38,6 +40,8 @@ export function CheckRow({ check: { id, isPassing } }) {
   const lastNotificationTime = useStore(state =>
     id === 'listener' && isPassing ? state.lastNotificationTime : null,
   );
+  const isNarrow = useIsNarrowWindow();
+  const fixButton = !isPassing && <FixButton checkId={id} />;
   return (
     <Row
       leading={<StatusIcon isPassing={isPassing} />}
@@ -49,7 +53,15 @@ export function CheckRow({ check: { id, isPassing } }) {
               time: formatDayAndTime(lastNotificationTime),
             })
       }
-      trailing={!isPassing && <FixButton checkId={id} />}
-    />
+      trailing={!isNarrow && fixButton}
+    >
+      {isNarrow && fixButton && (
+        <View style={styles.belowText}>{fixButton}</View>
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  belowText: { alignItems: 'flex-start', marginLeft: -8, marginBottom: -10 },
+});
