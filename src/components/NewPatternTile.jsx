@@ -27,6 +27,7 @@ const useStyles = createStylesHook(colors => ({
     flexGrow: 1,
     minHeight: TILE_MIN_HEIGHT,
     gap: 4,
+    paddingHorizontal: 2,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.fieldBorder,
