@@ -4,7 +4,7 @@ import { DEFAULT_LANGUAGE } from '../../src/domain/language';
 import { listUndefinedKeys } from './messages';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
-const LITERAL_KEY_CALL = /\bt\(\s*'([^']+)'/g;
+const LITERAL_KEY_CALL = /\b(?:t|translateText)\(\s*'([^']+)'/g;
 
 function listLiteralKeys() {
   return fs
@@ -17,7 +17,7 @@ function listLiteralKeys() {
     .map(([, key]) => key);
 }
 
-it('defines in English every literal key that src/ passes to t', () => {
+it('defines in English every literal key that src/ translates', () => {
   const literalKeys = listLiteralKeys();
 
   expect(literalKeys).not.toHaveLength(0);

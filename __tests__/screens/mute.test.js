@@ -22,15 +22,20 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('names the day on which a mute of several days ends', async () => {
-  await renderApp({
-    mute: { muted: true, until: Date.parse('2027-01-14T09:30') },
-  });
+it.each([
+  ['en', 'until Thursday, January 14, 09:30'],
+  ['es', 'hasta el jueves, 14 de enero, 09:30'],
+])(
+  'names in %s the day on which a mute of several days ends',
+  async (language, expectedText) => {
+    await renderApp({
+      settings: { language },
+      mute: { muted: true, until: Date.parse('2027-01-14T09:30') },
+    });
 
-  expect(
-    screen.getByText('until Thursday, January 14, 09:30'),
-  ).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('uses the 12-hour clock of the phone', async () => {
   const adapters = await createTestAdapters();

@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { startTestRuntime } from '../../../test/startTestRuntime';
 
 async function startWithTimedMute() {
@@ -46,6 +47,14 @@ it('shows that time in a new time zone', async () => {
   await adapters.clock.setTime(adapters.clock.getTime());
 
   expect(adapters.widget.content.subtitle).toBe('Until 13:15');
+});
+
+it('names the day on which a mute of several days ends', async () => {
+  const { adapters, store } = await startTestRuntime({ premium: true });
+
+  store.getState().muteAlerts({ durationMin: 3 * minutesInDay });
+
+  expect(adapters.widget.content.subtitle).toBe('Until Jan 14, 12:00');
 });
 
 it('becomes active when a timed mute has ended', async () => {

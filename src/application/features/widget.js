@@ -1,4 +1,4 @@
-import { isMuted } from '../../domain/mute';
+import { endsWithinDay, isMuted } from '../../domain/mute';
 import { formatClockTime } from '../../domain/timeFormat';
 
 /** Keeps the home-screen widget current and handles its taps. */
@@ -12,14 +12,25 @@ export function startWidget({ adapters, store, dispatcher, translateText }) {
     return isMuted(mute, clock.getTime()) ? 'muted' : 'active';
   }
 
+  function describeMuteEnd(until) {
+    const { language, is24HourFormat } = store.getState();
+    const time = formatClockTime(until, is24HourFormat);
+    if (endsWithinDay(until, clock.getTime())) {
+      return translateText('widget.content.mutedUntil', { time });
+    }
+    const day = new Date(until).toLocaleDateString(language, {
+      day: 'numeric',
+      month: 'short',
+    });
+    return translateText('widget.content.mutedUntilDay', { day, time });
+  }
+
   function getContent() {
-    const { mute, is24HourFormat } = store.getState();
+    const { until } = store.getState().mute;
     const state = getWidgetState(store.getState());
     const subtitle =
-      state === 'muted' && mute.until !== null
-        ? translateText('widget.content.mutedUntil', {
-            time: formatClockTime(mute.until, is24HourFormat),
-          })
+      state === 'muted' && until !== null
+        ? describeMuteEnd(until)
         : translateText(`widget.content.${state}.subtitle`);
     return {
       state,

@@ -7,7 +7,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { Touchable } from '../../components/Touchable';
 import { useConnectionState, useIsPremium } from '../../hooks/useRuntime';
 import { PILL_RADIUS, TOUCH_TARGET } from '../../theme';
-import { MuteButton } from './MuteControls';
+import { MuteButton } from './MuteButton';
 
 function PremiumBadge() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { TextField } from '../../components/TextField';
 import { AccessBanner } from './AccessBanner';
 import { AppList } from './AppList';
 import { AppsHeader } from './AppsHeader';
-import { MuteBanner } from './MuteControls';
+import { MuteBanner } from './MuteBanner';
 
 export function AppsScreen() {
   const { t } = useTranslation();
