@@ -1,21 +1,12 @@
 import { createListenerSet } from './createListenerSet';
 import { createNativeBridge } from './createNativeBridge';
 
-const QUEUE_CAPACITY = 2000;
-
+/** Unlike the native queue, this one has no capacity. EventBufferTest.kt covers overflow. */
 export function createFakeEventQueue({ getMonotonicTime }) {
   const listeners = createListenerSet();
   const bridge = createNativeBridge();
   const queuedEvents = [];
   let nextEventId = 1;
-
-  function dropOldestPost() {
-    const postIndex = queuedEvents.findIndex(
-      event => event.type === 'notificationPosted',
-    );
-    const [droppedEvent] = queuedEvents.splice(Math.max(postIndex, 0), 1);
-    eventQueue.pendingEventIds.delete(droppedEvent.id);
-  }
 
   const eventQueue = {
     /** The ids of events that are queued or drained, and not completed. */
@@ -36,9 +27,6 @@ export function createFakeEventQueue({ getMonotonicTime }) {
     },
 
     enqueueEvent(event) {
-      if (queuedEvents.length >= QUEUE_CAPACITY) {
-        dropOldestPost();
-      }
       const id = nextEventId++;
       queuedEvents.push({ ...event, id, monotonicTime: getMonotonicTime() });
       eventQueue.pendingEventIds.add(id);

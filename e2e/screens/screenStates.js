@@ -14,7 +14,6 @@ const {
   openTab,
   pressButton,
   pressControl,
-  runSimulator,
   scrollToText,
 } = require('./steps');
 

@@ -27,12 +27,9 @@ function scrollToText(label) {
       .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
-/** Calls a method of the simulator driver. */
-function runSimulator(methodName, ...args) {
-  return ({ simulator }) => simulator[methodName](...args);
+function answerDialog(buttonName) {
+  return ({ simulator }) => simulator.answerDialog(buttonName);
 }
-
-const answerDialog = buttonName => runSimulator('answerDialog', buttonName);
 
 module.exports = {
   answerDialog,
@@ -40,6 +37,5 @@ module.exports = {
   openTab,
   pressButton,
   pressControl,
-  runSimulator,
   scrollToText,
 };

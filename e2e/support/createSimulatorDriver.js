@@ -14,22 +14,16 @@ function createSimulatorDriver(page) {
 
   async function runInPanel(action) {
     await openPanel();
-    await action(panel);
+    await action();
     await getButton('Close').click();
   }
 
-  function postWithButton(buttonName, { app, sender, text, importance } = {}) {
+  function postWithButton(buttonName, { app, sender = 'No sender' }) {
     return runInPanel(async () => {
       if (app !== undefined) {
         await getField('App').selectOption({ label: app });
       }
-      if (text !== undefined) {
-        await getField('Text').fill(text);
-      }
-      await getField('Sender').selectOption({ label: sender ?? 'No sender' });
-      await getField('Importance').selectOption({
-        label: importance ?? 'Normal',
-      });
+      await getField('Sender').selectOption({ label: sender });
       await getButton(buttonName).click();
     });
   }
@@ -55,8 +49,6 @@ function createSimulatorDriver(page) {
     openPanel,
     runInPanel,
 
-    getDialog: title => page.getByRole('dialog', { name: title, exact: true }),
-
     /** Presses a button or an option of the open system dialog. */
     answerDialog: buttonName =>
       page
@@ -70,9 +62,6 @@ function createSimulatorDriver(page) {
     postDownload: fields => postWithButton('Download', fields),
 
     postCall: fields => postWithButton('Call', fields),
-
-    /** With several matches, such as "Dismiss", it presses the newest notification's. */
-    pressButton: name => runInPanel(() => getButton(name).first().click()),
 
     setSwitch: (label, isOn) =>
       runInPanel(() => getField(label).setChecked(isOn)),
