@@ -19,7 +19,6 @@ function DialogButton({ label, color, onPress }) {
 
 /** Stands in for src/components/ConfirmDialog, whose library does not load in a browser. */
 export function ConfirmDialog({
-  isVisible,
   title,
   message,
   confirmLabel,
@@ -33,11 +32,11 @@ export function ConfirmDialog({
 
   useEffect(() => {
     dialogRef.current?.focus();
-  }, [isVisible]);
+  }, []);
 
   return (
     <Modal
-      visible={isVisible}
+      visible
       onDismiss={onCancel}
       contentContainerStyle={styles.container}
     >

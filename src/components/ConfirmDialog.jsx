@@ -3,7 +3,6 @@ import { createStylesHook, useColors } from '../hooks/useStyles';
 import { TEXT_VARIANTS } from '../theme';
 
 export function ConfirmDialog({
-  isVisible,
   title,
   message,
   confirmLabel,
@@ -15,7 +14,7 @@ export function ConfirmDialog({
   const colors = useColors();
   return (
     <Dialog.Container
-      visible={isVisible}
+      visible
       onBackdropPress={onCancel}
       onRequestClose={onCancel}
       contentStyle={styles.dialog}

@@ -44,7 +44,6 @@ export function FeedbackProvider({ ConfirmDialog, children }) {
       <MessageBar message={message} onDismiss={feedback.hideMessage} />
       {confirmation && (
         <ConfirmDialog
-          isVisible
           cancelLabel={t('common.cancel')}
           {...confirmation}
           onConfirm={handleConfirm}

@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { usePremiumNavigation } from '../hooks/usePremiumNavigation';
 import { useIsPremium } from '../hooks/useRuntime';
 import { createStylesHook } from '../hooks/useStyles';
 import { Button } from './Button';
@@ -9,14 +9,16 @@ export function NewPatternTile() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isPremium = useIsPremium();
-  const openPremiumScreen = usePremiumNavigation();
+  const navigation = useNavigation();
   return (
     <Button
       variant="link"
       icon={isPremium ? 'plus' : 'lock'}
       label={t('patterns.new')}
       accessibilityHint={isPremium ? undefined : t('premium.required')}
-      onPress={() => openPremiumScreen('PatternEditor')}
+      onPress={() =>
+        navigation.navigate(isPremium ? 'PatternEditor' : 'Premium')
+      }
       style={styles.tile}
     />
   );
