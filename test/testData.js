@@ -1,4 +1,4 @@
-import { findPattern } from '../src/domain/patterns';
+import { getPreset } from '../src/domain/patterns';
 
 export const chatApp = { packageName: 'com.example.chat', label: 'Chat' };
 export const mailApp = { packageName: 'com.example.mail', label: 'Mail' };
@@ -53,5 +53,5 @@ export const doorbellSound = {
 };
 
 export function getPresetSegments(presetId) {
-  return findPattern([], presetId).segments;
+  return getPreset(presetId).segments;
 }

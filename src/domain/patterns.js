@@ -20,11 +20,19 @@ export const PRESET_PATTERNS = Object.entries({
   builtIn: true,
 }));
 
-const PRESET_IDS = new Set(PRESET_PATTERNS.map(({ id }) => id));
+const PRESETS_BY_ID = new Map(
+  PRESET_PATTERNS.map(preset => [preset.id, preset]),
+);
 
 export function isPresetId(patternId) {
-  return PRESET_IDS.has(patternId);
+  return PRESETS_BY_ID.has(patternId);
 }
+
+export function getPreset(presetId) {
+  return PRESETS_BY_ID.get(presetId);
+}
+
+export const DEFAULT_PATTERN = getPreset(DEFAULT_PATTERN_ID);
 
 export const listPatterns = memoizeByReference(customPatterns => [
   ...PRESET_PATTERNS,
@@ -39,8 +47,6 @@ const indexPatterns = memoizeByReference(
 export function findPattern(customPatterns, patternId) {
   return indexPatterns(customPatterns).get(patternId) ?? null;
 }
-
-export const DEFAULT_PATTERN = findPattern([], DEFAULT_PATTERN_ID);
 
 /** Like `findPattern`, but returns the default preset for an unknown `patternId`. */
 export function getPattern(customPatterns, patternId) {
@@ -65,6 +71,6 @@ export function findPatternNameError(name, existingNames) {
     return 'nameTooLong';
   }
   // Automation resolves preset ids before names, so they are reserved in every language.
-  const reservedNames = [...existingNames, ...PRESET_IDS];
+  const reservedNames = [...existingNames, ...PRESETS_BY_ID.keys()];
   return reservedNames.map(foldCase).includes(foldedName) ? 'nameTaken' : null;
 }

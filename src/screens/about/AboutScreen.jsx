@@ -8,10 +8,9 @@ import { ScrollScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { DetailText } from '../../components/Text';
 import { Waveform } from '../../components/Waveform';
-import { findPattern } from '../../domain/patterns';
+import { getPreset } from '../../domain/patterns';
 import { useServices } from '../../hooks/useRuntime';
 
-const HEARTBEAT = findPattern([], 'heartbeat');
 const PRIVACY_ICONS = {
   account: 'shield-lock',
   messages: 'message-lock',
@@ -30,7 +29,7 @@ export function AboutScreen() {
             <Halo size={120}>
               <Halo size={92}>
                 <Waveform
-                  segments={HEARTBEAT.segments}
+                  segments={getPreset('heartbeat').segments}
                   width={60}
                   height={22}
                   minScaleMs={0}

@@ -3,11 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Waveform } from '../../components/Waveform';
-import { findPattern } from '../../domain/patterns';
+import { getPreset } from '../../domain/patterns';
 
-const ILLUSTRATED_PATTERNS = ['heartbeat', 'urgent', 'rising'].map(id =>
-  findPattern([], id),
-);
+const ILLUSTRATED_PATTERNS = ['heartbeat', 'urgent', 'rising'].map(getPreset);
 
 export function NoRulesCard() {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { useWindowDimensions, View } from 'react-native';
-import { findPattern } from '../../domain/patterns';
-import { createStylesHook } from '../../hooks/useStyles';
-import { PILL_RADIUS } from '../../theme';
 import { Halo } from '../../components/Halo';
 import { Waveform } from '../../components/Waveform';
+import { getPreset } from '../../domain/patterns';
+import { createStylesHook } from '../../hooks/useStyles';
+import { PILL_RADIUS } from '../../theme';
 
 const MAX_SIZE = 296;
-const HEARTBEAT = findPattern([], 'heartbeat');
 
 export function WatchIllustration() {
   const styles = useStyles();
@@ -35,7 +34,7 @@ export function WatchIllustration() {
               ]}
             >
               <Waveform
-                segments={HEARTBEAT.segments}
+                segments={getPreset('heartbeat').segments}
                 width={size * 0.28}
                 height={size * 0.1}
                 minScaleMs={0}
