@@ -1,5 +1,5 @@
 import { useFeedback } from '../hooks/useFeedback';
-import { usePatterns } from '../hooks/useLibrary';
+import { usePatterns } from '../hooks/usePatterns';
 import { useServices } from '../hooks/useRuntime';
 import { Columns } from './Columns';
 import { PatternTile } from './PatternTile';

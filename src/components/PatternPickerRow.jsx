@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPattern } from '../domain/patterns';
-import { usePattern } from '../hooks/useLibrary';
+import { usePattern } from '../hooks/usePatterns';
 import { useEffectiveState } from '../hooks/useRuntime';
 import { BottomSheet } from './BottomSheet';
 import { CardContent } from './Card';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../hooks/useFeedback';
-import { useSound, useSounds } from '../hooks/useLibrary';
 import { useConnectionState, useServices, useStore } from '../hooks/useRuntime';
+import { useSound, useSounds } from '../hooks/useSounds';
 import { useTimeFormat } from '../hooks/useTimeFormat';
 import { BottomSheet } from './BottomSheet';
 import { RadioRow } from './RadioRow';

@@ -6,7 +6,9 @@ import { createContactRuleActions } from './contactRules';
 import { createCustomPatternActions } from './customPatterns';
 import { createHistoryActions } from './history';
 import { createMuteActions } from './mute';
+import { createOnboardingActions } from './onboarding';
 import { createPreferenceActions } from './preferences';
+import { createRecoveryNoticeActions } from './recoveryNotice';
 import { createUploadedSoundActions } from './uploadedSounds';
 import { DEFAULT_VOLATILE_STATE } from './volatileState';
 
@@ -20,7 +22,9 @@ export function createAppStore(adapters) {
     ...createCustomPatternActions(set, adapters),
     ...createHistoryActions(set, adapters),
     ...createMuteActions(set, get, adapters),
+    ...createOnboardingActions(set),
     ...createPreferenceActions(set),
+    ...createRecoveryNoticeActions(set),
     ...createUploadedSoundActions(set),
   }));
 }

@@ -32,7 +32,5 @@ export function createPreferenceActions(set) {
     updateSettings: createUpdateAction('settings', settingsSchema),
     updateChime: createUpdateAction('chime', chimeSchema),
     updateSpeech: createUpdateAction('speech', speechSchema),
-    completeOnboarding: () => set({ onboarding: { isComplete: true } }),
-    dismissRecoveryNotice: () => set({ recoveryNotice: { isVisible: false } }),
   };
 }

@@ -7,12 +7,13 @@ import { StatusPill } from '../../components/StatusPill';
 import { RowWaveform } from '../../components/Waveform';
 import { findAppRule } from '../../domain/appRules';
 import { useFeedback } from '../../hooks/useFeedback';
-import { usePattern, useSound } from '../../hooks/useLibrary';
+import { usePattern } from '../../hooks/usePatterns';
 import {
   useConnectionState,
   useEffectiveState,
   useStore,
 } from '../../hooks/useRuntime';
+import { useSound } from '../../hooks/useSounds';
 
 /** Returns the `subtitle` and `trailing` props that show what the app's notifications play. */
 function useRuleSummary(rule, globalPatternId) {

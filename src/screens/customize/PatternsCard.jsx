@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card, CardContent } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { NewPatternTile } from '../../components/NewPatternTile';
-import { usePatterns } from '../../hooks/useLibrary';
+import { usePatterns } from '../../hooks/usePatterns';
 import { LibraryTile } from './LibraryTile';
 
 const VISIBLE_PATTERN_COUNT = 3;

@@ -5,7 +5,7 @@ import { NewPatternTile } from '../../components/NewPatternTile';
 import { ScrollScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { DetailText } from '../../components/Text';
-import { usePatterns } from '../../hooks/useLibrary';
+import { usePatterns } from '../../hooks/usePatterns';
 import { LibraryTile } from './LibraryTile';
 
 const renderTile = pattern => (

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { findContactRuleByKey } from '../../domain/contactRules';
 import { useApp } from '../../hooks/useApp';
-import { usePattern, useSound } from '../../hooks/useLibrary';
+import { usePattern } from '../../hooks/usePatterns';
 import { useStore } from '../../hooks/useRuntime';
+import { useSound } from '../../hooks/useSounds';
 
 export const OUTCOME_TONES = {
   played: 'success',

@@ -13,7 +13,7 @@ import {
 } from '../../domain/segments';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFeedback } from '../../hooks/useFeedback';
-import { usePattern, usePatterns } from '../../hooks/useLibrary';
+import { usePattern, usePatterns } from '../../hooks/usePatterns';
 import { useServices, useStore } from '../../hooks/useRuntime';
 import { usePatternDraft } from './usePatternDraft';
 

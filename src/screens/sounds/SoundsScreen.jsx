@@ -7,8 +7,8 @@ import { ScrollScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { DetailText } from '../../components/Text';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useSounds } from '../../hooks/useLibrary';
 import { useIsPremium, useServices } from '../../hooks/useRuntime';
+import { useSounds } from '../../hooks/useSounds';
 import { useTask } from '../../hooks/useTask';
 import { SoundRow } from './SoundRow';
 

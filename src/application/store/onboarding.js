@@ -1,0 +1,5 @@
+export function createOnboardingActions(set) {
+  return {
+    completeOnboarding: () => set({ onboarding: { isComplete: true } }),
+  };
+}

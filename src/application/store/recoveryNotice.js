@@ -1,0 +1,5 @@
+export function createRecoveryNoticeActions(set) {
+  return {
+    dismissRecoveryNotice: () => set({ recoveryNotice: { isVisible: false } }),
+  };
+}
