@@ -9,13 +9,18 @@ const PRESENTATION = [
 ];
 const REACT = ['react', 'react-*', '@react-*'];
 const RXJS_TIMERS = [
+  'asyncScheduler',
   'auditTime',
+  'bufferTime',
   'debounceTime',
   'delay',
   'interval',
+  'sampleTime',
   'throttleTime',
   'timeout',
+  'timeoutWith',
   'timer',
+  'windowTime',
 ];
 
 const UNAVAILABLE_GLOBALS = [
@@ -42,7 +47,11 @@ function restrictImports(forbiddenPatterns) {
       'error',
       {
         paths: [
-          { name: 'rxjs', importNames: RXJS_TIMERS, message: TIMER_MESSAGE },
+          ...['rxjs', 'rxjs/operators'].map(name => ({
+            name,
+            importNames: RXJS_TIMERS,
+            message: TIMER_MESSAGE,
+          })),
           ...['date-fns', 'date-fns/locale'].map(name => ({
             name,
             message: 'Metro does not tree-shake. Import from a subpath.',
