@@ -17,6 +17,10 @@ const unexpectedPaths = sourcePaths.filter(
   sourcePath => !ALLOWED_ROOTS.includes(sourcePath.split(path.sep)[0]),
 );
 
+if (!sourcePaths.includes('index.js')) {
+  console.error('The source map does not list index.js.');
+  process.exit(1);
+}
 if (unexpectedPaths.length > 0) {
   console.error(
     `The release bundle must not contain:\n${unexpectedPaths.join('\n')}`,

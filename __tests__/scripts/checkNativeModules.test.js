@@ -1,9 +1,8 @@
-import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { runScript } from '../../test/runScript';
 
-const SCRIPT_PATH = path.join(__dirname, '../../scripts/checkNativeModules.js');
 const FIXTURE_PATH = path.join(__dirname, '../../test/fixtures/nativeModules');
 const ADAPTER_PATH = 'src/adapters/lamp.js';
 const PHONE_KOTLIN_PATH = 'android/app/src/main/java/Lamp.kt';
@@ -18,12 +17,7 @@ function replaceInFile(relativePath, original, replacement) {
 }
 
 function runCheck() {
-  const { status, stderr } = spawnSync(
-    process.execPath,
-    [SCRIPT_PATH, projectDirectory],
-    { encoding: 'utf8' },
-  );
-  return { status, stderr };
+  return runScript('checkNativeModules.js', projectDirectory);
 }
 
 beforeEach(() => {
