@@ -9,6 +9,8 @@ import { createTestAdapters, startRuntimeOn } from './startTestRuntime';
 const ANIMATION_MS = 400;
 const CLOCK_POLL_MS = 1000;
 
+export const APP_NAMES = /^(Café Finder|Chat|Mail)$/;
+
 /** Runs `action`, such as a fake's control, then lets the runtime and the screens settle. */
 export async function runAndSettle(action = () => {}) {
   await act(async () => {
@@ -41,7 +43,12 @@ export const getRadio = name => screen.getByRole('radio', { name });
 
 export const getSwitch = name => screen.getByRole('switch', { name });
 
-export async function pressControl(role, name) {
+/** Returns the visible labels of the default apps, in screen order. */
+export function listAppNames() {
+  return screen.getAllByText(APP_NAMES).map(text => text.props.children);
+}
+
+async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await runAndSettle();
 }
@@ -53,6 +60,20 @@ export const pressRadio = name => pressControl('radio', name);
 export const pressSwitch = name => pressControl('switch', name);
 
 export const openTab = name => pressControl('tab', name);
+
+/** Renders the app with `options` and opens the tab `tabName`. */
+export async function renderTab(tabName, options) {
+  const runtime = await renderApp(options);
+  await openTab(tabName);
+  return runtime;
+}
+
+/** Like `renderTab`, then opens the screen behind that tab's button `buttonName`. */
+export async function renderScreen(tabName, buttonName, options) {
+  const runtime = await renderTab(tabName, options);
+  await pressButton(buttonName);
+  return runtime;
+}
 
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
   enterText,
+  getButton,
+  getHeading,
+  getRadio,
   openTab,
+  postNotification,
   pressButton,
-  pressControl,
+  pressRadio,
+  pressSwitch,
   renderApp,
   runAndSettle,
 } from '../../test/renderApp';
@@ -19,9 +24,7 @@ it('acceptance 7: a free user who opens the Pattern Editor gets Premium', async 
 
   await pressButton('New pattern');
 
-  expect(
-    screen.getByRole('heading', { name: 'Thrum Premium' }),
-  ).toBeOnTheScreen();
+  expect(getHeading('Thrum Premium')).toBeOnTheScreen();
 });
 
 it('acceptance 8: an invalid pattern string shows an inline error', async () => {
@@ -44,7 +47,7 @@ it('acceptance 8: a saved pattern string appears in the pattern picker', async (
   await enterText('Pattern string', '0,300,100,300');
   await pressButton('Save');
 
-  expect(screen.getByRole('radio', { name: 'My pattern 1' })).toBeOnTheScreen();
+  expect(getRadio('My pattern 1')).toBeOnTheScreen();
 });
 
 it('acceptance 9: phoneWhenDisconnected vibrates the phone while the watch is off', async () => {
@@ -54,14 +57,12 @@ it('acceptance 9: phoneWhenDisconnected vibrates the phone while the watch is of
     appRules: [{ ...chatRule, target: 'watch' }],
   });
   await pressButton('Chat');
-  await pressControl('radio', 'Auto');
+  await pressRadio('Auto');
   await runAndSettle(() =>
     adapters.watchLink.setConnectionState('disconnected'),
   );
 
-  await runAndSettle(() =>
-    adapters.notificationListener.postNotification(chatNotification),
-  );
+  await postNotification(adapters, chatNotification);
 
   expect(adapters.vibrator.playedSegments).toEqual([
     getPresetSegments('triple'),
@@ -91,8 +92,8 @@ it('acceptance 11: a 15-minute chime vibrates at the quarter hour and is logged'
   });
   await openTab('Customize');
   await pressButton('Chime');
-  await pressControl('switch', 'Chime');
-  await pressControl('radio', '15 min');
+  await pressSwitch('Chime');
+  await pressRadio('15 min');
   await pressButton('Back');
 
   await runAndSettle(() => adapters.clock.advanceTime(10 * 60000));
@@ -101,9 +102,7 @@ it('acceptance 11: a 15-minute chime vibrates at the quarter hour and is logged'
   expect(adapters.vibrator.vibrations).toMatchObject([
     { time: Date.parse('2027-01-11T12:15') },
   ]);
-  expect(screen.getByRole('button', { name: 'Chime' })).toHaveTextContent(
-    /Played12:15/,
-  );
+  expect(getButton('Chime')).toHaveTextContent(/Played12:15/);
 });
 
 it('acceptance 12: buying while offline reports no connection and unlocks nothing', async () => {

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { killProcess } from '../../dev/createFakeAdapters';
 import { flushMicrotasks } from '../../dev/flushMicrotasks';
 import {
@@ -9,8 +10,6 @@ import {
   startTestRuntime,
 } from '../../test/startTestRuntime';
 import { chatNotification, chatRule } from '../../test/testData';
-
-const MINUTE_MS = 60000;
 
 async function startWithRepeat(repeatIntervalSec) {
   const runtime = await startTestRuntime({
@@ -50,7 +49,7 @@ it('waits 60 s with the alarm and no sleep', async () => {
   await adapters.clock.advanceTime(2000);
 
   expect(getWakeUps(adapters)).toEqual({
-    alarmTime: startTime + MINUTE_MS,
+    alarmTime: startTime + millisecondsInMinute,
     sleepCount: 0,
   });
 });
@@ -59,7 +58,7 @@ it('waits less than 60 s without depending on the alarm', async () => {
   const { adapters, startTime } = await startWithRepeat(59);
   adapters.clock.cancelAlarm();
 
-  await adapters.clock.advanceTime(MINUTE_MS);
+  await adapters.clock.advanceTime(millisecondsInMinute);
 
   expect(listVibrationOffsets(adapters, startTime)).toEqual([0, 59000]);
 });
@@ -68,7 +67,7 @@ it('starts a new process when this one dies during a sleep', async () => {
   const { adapters } = await startWithRepeat(30);
   killProcess(adapters);
 
-  await adapters.clock.advanceTime(2 * MINUTE_MS);
+  await adapters.clock.advanceTime(2 * millisecondsInMinute);
 
   expect(await adapters.eventQueue.drainEvents()).toMatchObject([
     { type: 'alarmFired' },
@@ -89,11 +88,16 @@ describe('with a 15-minute mute and an hourly chime', () => {
   it('sets the alarm for the earliest deadline', async () => {
     const { adapters, startTime } = await startWithDeadlines();
 
-    expect(adapters.clock.alarmTime).toBe(startTime + 15 * MINUTE_MS);
+    expect(adapters.clock.alarmTime).toBe(
+      startTime + 15 * millisecondsInMinute,
+    );
   });
 
   it.each([
-    ['passes', ({ adapters }) => adapters.clock.advanceTime(15 * MINUTE_MS)],
+    [
+      'passes',
+      ({ adapters }) => adapters.clock.advanceTime(15 * millisecondsInMinute),
+    ],
     ['is removed', ({ store }) => store.getState().unmuteAlerts()],
   ])('moves the alarm when that deadline %s', async (_description, endMute) => {
     const runtime = await startWithDeadlines();
@@ -101,7 +105,7 @@ describe('with a 15-minute mute and an hourly chime', () => {
     await endMute(runtime);
 
     expect(runtime.adapters.clock.alarmTime).toBe(
-      runtime.startTime + 60 * MINUTE_MS,
+      runtime.startTime + 60 * millisecondsInMinute,
     );
   });
 
@@ -123,7 +127,9 @@ describe('with a 15-minute mute and an hourly chime', () => {
     await invalidateAlarm(adapters);
     await flushMicrotasks();
 
-    expect(adapters.clock.alarmTime).toBe(startTime + 15 * MINUTE_MS);
+    expect(adapters.clock.alarmTime).toBe(
+      startTime + 15 * millisecondsInMinute,
+    );
   });
 });
 
@@ -134,7 +140,7 @@ it('meets a deadline with the alarm when its sleep fails', async () => {
   throwOnNextCall(adapters.clock, 'sleep');
   await adapters.appLifecycle.resumeApp();
 
-  await adapters.clock.advanceTime(2 * MINUTE_MS);
+  await adapters.clock.advanceTime(2 * millisecondsInMinute);
 
   expect(store.getState().mute.muted).toBe(false);
 });

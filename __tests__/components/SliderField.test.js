@@ -1,15 +1,10 @@
-import {
-  getButton,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../../test/renderApp';
+import { getButton, pressButton, renderScreen } from '../../test/renderApp';
 
-async function openSpeechRate(rate) {
-  const runtime = await renderApp({ premium: true, speech: { rate } });
-  await openTab('Customize');
-  await pressButton('Read aloud');
-  return runtime;
+function openSpeechRate(rate) {
+  return renderScreen('Customize', 'Read aloud', {
+    premium: true,
+    speech: { rate },
+  });
 }
 
 it.each([

@@ -1,8 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
+  APP_NAMES,
   enterText,
   getButton,
   getHeading,
+  listAppNames,
   postNotification,
   pressButton,
   renderApp,
@@ -16,12 +18,6 @@ import {
   mailApp,
   mailRule,
 } from '../../test/testData';
-
-const APP_NAMES = /^(Café Finder|Chat|Mail)$/;
-
-function listAppNames() {
-  return screen.getAllByText(APP_NAMES).map(text => text.props.children);
-}
 
 describe('app list', () => {
   it('lists configured apps first', async () => {
@@ -54,7 +50,7 @@ describe('app list', () => {
 
   it('shows a loading state until the apps arrive', async () => {
     const adapters = await createTestAdapters();
-    adapters.installedApps.listLauncherApps = () => new Promise(() => {});
+    adapters.installedApps.listMode = 'stalled';
 
     await renderAppOn(adapters);
 

@@ -2,20 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { ACTIONS } from '../../src/domain/automationCommand';
 import {
   advanceClock,
-  openTab,
   pressButton,
   pressSwitch,
-  renderApp,
+  renderScreen,
   runAndSettle,
 } from '../../test/renderApp';
 
 const TOKEN = 'stored-token';
 
-async function openAutomation(automation = { enabled: true, token: TOKEN }) {
-  const runtime = await renderApp({ premium: true, automation });
-  await openTab('Customize');
-  await pressButton('Automation');
-  return runtime;
+function openAutomation(automation = { enabled: true, token: TOKEN }) {
+  return renderScreen('Customize', 'Automation', { premium: true, automation });
 }
 
 describe('token', () => {

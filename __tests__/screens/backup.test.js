@@ -4,7 +4,7 @@ import {
   getHeading,
   openTab,
   pressButton,
-  renderApp,
+  renderScreen,
 } from '../../test/renderApp';
 import { cafeApp, chatRule, mailRule } from '../../test/testData';
 
@@ -20,11 +20,8 @@ const backup = {
 };
 const backupText = JSON.stringify(backup);
 
-async function openBackup(appRules = [chatRule]) {
-  const runtime = await renderApp({ appRules });
-  await openTab('Settings');
-  await pressButton('Backup');
-  return runtime;
+function openBackup(appRules = [chatRule]) {
+  return renderScreen('Settings', 'Backup', { appRules });
 }
 
 function openFile({ systemUi }, text) {

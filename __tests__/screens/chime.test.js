@@ -2,25 +2,21 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceClock,
   getSwitch,
-  openTab,
   pressButton,
   pressRadio,
   pressSwitch,
   queryButton,
-  renderApp,
+  renderScreen,
   runAndSettle,
 } from '../../test/renderApp';
 import { getPresetSegments } from '../../test/testData';
 
-async function openChime(chime) {
-  const runtime = await renderApp({
+function openChime(chime) {
+  return renderScreen('Customize', 'Chime', {
     premium: true,
     startTime: Date.parse('2027-01-11T12:01'),
     chime,
   });
-  await openTab('Customize');
-  await pressButton('Chime');
-  return runtime;
 }
 
 it('shows the next chime once it is switched on', async () => {

@@ -2,22 +2,18 @@ import { screen, within } from '@testing-library/react-native';
 import {
   getButton,
   getHeading,
-  openTab,
   pressButton,
   pressRadio,
-  renderApp,
+  renderScreen,
 } from '../../test/renderApp';
 import { annContact, annRule, getPresetSegments } from '../../test/testData';
 
-async function openContacts(contactRules) {
-  const runtime = await renderApp({
+function openContacts(contactRules) {
+  return renderScreen('Customize', 'Contacts', {
     premium: true,
     connectionState: 'connected',
     contactRules,
   });
-  await openTab('Customize');
-  await pressButton('Contacts');
-  return runtime;
 }
 
 describe('adding', () => {

@@ -1,17 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
   getButton,
-  openTab,
   pressButton,
   pressSwitch,
-  renderApp,
+  renderTab,
 } from '../../test/renderApp';
 import { annRule, doorbellSound, getPresetSegments } from '../../test/testData';
 
-async function openCustomize(options) {
-  const runtime = await renderApp({ premium: true, ...options });
-  await openTab('Customize');
-  return runtime;
+function openCustomize(options) {
+  return renderTab('Customize', { premium: true, ...options });
 }
 
 it.each([

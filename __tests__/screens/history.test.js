@@ -4,11 +4,11 @@ import {
   advanceClock,
   getButton,
   getHeading,
-  openTab,
+  listAppNames,
   postNotification,
   pressButton,
   pressRadio,
-  renderApp,
+  renderTab,
 } from '../../test/renderApp';
 import {
   annRule,
@@ -45,19 +45,11 @@ const failedEvent = {
   reason: 'watchUnreachable',
 };
 
-async function openHistory(options) {
-  const runtime = await renderApp({
+function openHistory(options) {
+  return renderTab('History', {
     history: [playedEvent, suppressedEvent, failedEvent],
     ...options,
   });
-  await openTab('History');
-  return runtime;
-}
-
-function listAppNames() {
-  return screen
-    .getAllByText(/^(Café Finder|Chat|Mail)$/)
-    .map(text => text.props.children);
 }
 
 describe('list', () => {

@@ -10,19 +10,17 @@ import {
   pressButtonsAtOnce,
   pressHardwareBack,
   renderApp,
+  renderScreen,
   runAndSettle,
 } from '../../test/renderApp';
 import { chatRule, knockPattern } from '../../test/testData';
 
-async function openEditor(tileName, options) {
-  const runtime = await renderApp({
+function openEditor(tileName, options) {
+  return renderScreen('Customize', tileName, {
     premium: true,
     customPatterns: [knockPattern],
     ...options,
   });
-  await openTab('Customize');
-  await pressButton(tileName);
-  return runtime;
 }
 
 const getStringField = () => screen.getByLabelText('Pattern string');

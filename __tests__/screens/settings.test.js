@@ -6,21 +6,18 @@ import {
   getHeading,
   getSwitch,
   moveSlider,
-  openTab,
   pressButton,
   pressRadio,
   pressSwitch,
   queryButton,
-  renderApp,
   renderAppOn,
+  renderTab,
   runAndSettle,
 } from '../../test/renderApp';
 import { createTestAdapters } from '../../test/startTestRuntime';
 
-async function openSettings(options) {
-  const runtime = await renderApp(options);
-  await openTab('Settings');
-  return runtime;
+function openSettings(options) {
+  return renderTab('Settings', options);
 }
 
 it.each([

@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   queryButton,
-  renderApp,
+  renderScreen,
 } from '../../test/renderApp';
 import { chatRule, doorbellSound } from '../../test/testData';
 
@@ -16,11 +16,8 @@ const audioFile = {
   sizeBytes: 48000,
 };
 
-async function openSounds(options) {
-  const runtime = await renderApp({ premium: true, ...options });
-  await openTab('Customize');
-  await pressButton('Sounds');
-  return runtime;
+function openSounds(options) {
+  return renderScreen('Customize', 'Sounds', { premium: true, ...options });
 }
 
 function uploadFile({ systemUi }, file) {

@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
-  openTab,
   pressButton,
   pressSwitch,
-  renderApp,
+  renderScreen,
   runAndSettle,
 } from '../../test/renderApp';
 
-async function openWatchSetup(connectionState) {
-  const runtime = await renderApp({ connectionState });
-  await openTab('Settings');
-  await pressButton('Set up your watch');
-  return runtime;
+function openWatchSetup(connectionState) {
+  return renderScreen('Settings', 'Set up your watch', { connectionState });
 }
 
 it('opens the store on the watch', async () => {

@@ -1,16 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import {
-  openTab,
   pressButton,
   renderApp,
+  renderScreen,
   runAndSettle,
 } from '../../test/renderApp';
 
-async function openWidget() {
-  const runtime = await renderApp({ premium: true });
-  await openTab('Customize');
-  await pressButton('Widget');
-  return runtime;
+function openWidget() {
+  return renderScreen('Customize', 'Widget', { premium: true });
 }
 
 it('asks the launcher to add the widget', async () => {

@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { killProcess } from '../../../dev/createFakeAdapters';
 import {
@@ -5,9 +6,6 @@ import {
   startRuntimeOn,
   startTestRuntime,
 } from '../../../test/startTestRuntime';
-
-const MINUTE_MS = 60000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 function startChiming(chimeFields, options) {
   return startTestRuntime({
@@ -35,7 +33,7 @@ it.each([
     { startTime: Date.parse('2027-01-11T12:03:20Z') },
   );
 
-  await adapters.clock.advanceTime(2 * intervalMin * MINUTE_MS);
+  await adapters.clock.advanceTime(2 * intervalMin * millisecondsInMinute);
 
   expect(listLocalChimeTimes(adapters)).toEqual(expectedTimes);
 });
@@ -46,7 +44,7 @@ it('plays its pattern on a connected watch, without the delay', async () => {
     { connectionState: 'connected', settings: { delaySec: 10 } },
   );
 
-  await adapters.clock.advanceTime(HOUR_MS);
+  await adapters.clock.advanceTime(millisecondsInHour);
 
   expect(store.getState().history).toMatchObject([
     { source: 'chime', patternId: 'tap', target: 'watch', outcome: 'played' },
@@ -57,7 +55,7 @@ it('follows a changed interval', async () => {
   const { adapters, store } = await startChiming();
 
   store.getState().updateChime({ intervalMin: 30 });
-  await adapters.clock.advanceTime(HOUR_MS);
+  await adapters.clock.advanceTime(millisecondsInHour);
 
   expect(listLocalChimeTimes(adapters)).toEqual(['12:30', '13:00']);
 });
@@ -73,7 +71,7 @@ it('cancels its alarm when it is switched off', async () => {
 it('does not play a late chime once it is switched off', async () => {
   const { adapters, store } = await startChiming();
   adapters.clock.cancelAlarm();
-  await adapters.clock.advanceTime(HOUR_MS);
+  await adapters.clock.advanceTime(millisecondsInHour);
 
   store.getState().updateChime({ enabled: false });
   await adapters.appLifecycle.resumeApp();
@@ -104,7 +102,7 @@ describe('suppression', () => {
     async (_description, chimeFields, options, reason) => {
       const { adapters, store } = await startChiming(chimeFields, options);
 
-      await adapters.clock.advanceTime(HOUR_MS);
+      await adapters.clock.advanceTime(millisecondsInHour);
 
       expect(store.getState().history).toMatchObject([{ reason }]);
     },
@@ -146,7 +144,7 @@ describe('local time', () => {
         { startTime: Date.parse(isoTime) },
       );
 
-      await adapters.clock.advanceTime(3 * HOUR_MS);
+      await adapters.clock.advanceTime(3 * millisecondsInHour);
 
       expect(listLocalChimeTimes(adapters)).toEqual(expectedTimes);
     },
@@ -157,7 +155,7 @@ describe('local time', () => {
 
     setTimeZone('Asia/Kathmandu');
     adapters.eventQueue.enqueueEvent({ type: 'scheduleInvalidated' });
-    await adapters.clock.advanceTime(2 * HOUR_MS);
+    await adapters.clock.advanceTime(2 * millisecondsInHour);
 
     expect(listLocalChimeTimes(adapters)).toEqual(['18:00', '19:00']);
   });
@@ -179,7 +177,7 @@ describe('after a reboot', () => {
     [63, [{ outcome: 'failed', reason: 'missedDeadline' }]],
     [330, [{ outcome: 'failed', reason: 'missedDeadline' }]],
   ])('of %i min logs %j', async (durationMin, expectedHistory) => {
-    const { store } = await rebootFor(durationMin * MINUTE_MS);
+    const { store } = await rebootFor(durationMin * millisecondsInMinute);
 
     expect(store.getState().history).toMatchObject(expectedHistory);
   });
@@ -188,9 +186,9 @@ describe('after a reboot', () => {
     [30, '13:00'],
     [330, '18:00'],
   ])('of %i min chimes next at %s', async (durationMin, expectedTime) => {
-    const { adapters } = await rebootFor(durationMin * MINUTE_MS);
+    const { adapters } = await rebootFor(durationMin * millisecondsInMinute);
 
-    await adapters.clock.advanceTime(HOUR_MS);
+    await adapters.clock.advanceTime(millisecondsInHour);
 
     expect(listLocalChimeTimes(adapters)).toEqual([expectedTime]);
   });
@@ -199,7 +197,7 @@ describe('after a reboot', () => {
 describe('after the 13:00 chime', () => {
   it('a restart does not play it again', async () => {
     const { adapters } = await startChiming();
-    await adapters.clock.advanceTime(HOUR_MS);
+    await adapters.clock.advanceTime(millisecondsInHour);
 
     await restartTestRuntime(adapters);
 
@@ -212,10 +210,10 @@ describe('after the 13:00 chime', () => {
     ['17:50', ['18:00', '19:00']],
   ])('a clock jump to %s is followed by %j', async (newTime, expectedTimes) => {
     const { adapters } = await startChiming();
-    await adapters.clock.advanceTime(HOUR_MS);
+    await adapters.clock.advanceTime(millisecondsInHour);
 
     await adapters.clock.setTime(Date.parse(`2027-01-11T${newTime}Z`));
-    await adapters.clock.advanceTime(2 * HOUR_MS);
+    await adapters.clock.advanceTime(2 * millisecondsInHour);
 
     expect(listLocalChimeTimes(adapters)).toEqual(['13:00', ...expectedTimes]);
   });

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { throwOnNextCall } from '../../../test/runtime/adapterControls';
 import { postNotifications } from '../../../test/runtime/notifications';
 import { startTestRuntime } from '../../../test/startTestRuntime';
@@ -6,8 +7,6 @@ import {
   getPresetSegments,
   mailNotification,
 } from '../../../test/testData';
-
-const DAY_MS = 86400000;
 
 const startConnected = () =>
   startTestRuntime({
@@ -76,8 +75,8 @@ it('moves the quiet hours with the time zone', async () => {
 });
 
 it.each([
-  [DAY_MS - 1, 0],
-  [DAY_MS, 1],
+  [millisecondsInDay - 1, 0],
+  [millisecondsInDay, 1],
 ])(
   'on a notification after %i ms renews the config %i times',
   async (elapsedMs, expectedCount) => {

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { startOfMinute } from 'date-fns/startOfMinute';
@@ -10,13 +11,11 @@ import { Input } from '../controls/Input';
 import { useSimulator } from '../SimulatorContext';
 import { Section } from './Section';
 
-const MINUTE_MS = 60 * 1000;
-
 const DURATIONS_MS_BY_LABEL = {
   '+10 s': 10 * 1000,
-  '+1 min': MINUTE_MS,
-  '+15 min': 15 * MINUTE_MS,
-  '+1 h': 60 * MINUTE_MS,
+  '+1 min': millisecondsInMinute,
+  '+15 min': 15 * millisecondsInMinute,
+  '+1 h': 60 * millisecondsInMinute,
 };
 
 /** Never returns an earlier minute, which would put History out of order. */
