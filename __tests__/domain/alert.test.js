@@ -1,6 +1,6 @@
 import { applyWatchFallback, createAlert } from '../../src/domain/alert';
+import { createState } from '../../test/domain/builders';
 import { getPresetSegments } from '../../test/testData';
-import { createState } from './builders';
 
 function createWatchAlert(connectionState, fields) {
   return createAlert(createState({ watch: { connectionState } }), {

@@ -1,6 +1,6 @@
 import { applyAppRuleChanges } from '../../src/domain/appRules';
+import { createState } from '../../test/domain/builders';
 import { chatApp, chatRule, mailRule } from '../../test/testData';
-import { createState } from './builders';
 
 function changeChatRule(rules, changes) {
   const { appRules } = createState({ appRules: rules });

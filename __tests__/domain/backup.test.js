@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { parseBackup, serializeBackup } from '../../src/domain/backup';
+import { createState } from '../../test/domain/builders';
 import storageFormat1 from '../../test/fixtures/formats/storage-1.json';
 import { annRule, chatRule, knockPattern } from '../../test/testData';
-import { createState } from './builders';
 
 const backupText = readFileSync(
   require.resolve('../../test/fixtures/formats/backup-1.json'),

@@ -2,8 +2,8 @@ import {
   findExistingContactRule,
   matchContactRule,
 } from '../../src/domain/contactRules';
+import { createNotification } from '../../test/domain/builders';
 import { annRule } from '../../test/testData';
-import { createNotification } from './builders';
 
 const LOOKUP_URI = 'content://com.android.contacts/contacts/lookup';
 const bobRule = {

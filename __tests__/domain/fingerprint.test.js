@@ -1,6 +1,6 @@
 import { createFingerprint, isDuplicate } from '../../src/domain/fingerprint';
+import { createNotification } from '../../test/domain/builders';
 import storageFormat1 from '../../test/fixtures/formats/storage-1.json';
-import { createNotification } from './builders';
 
 /** Posts each of `posts` under one key and returns whether the last is a duplicate. */
 function isLastPostDuplicate(posts) {

@@ -5,7 +5,7 @@ import {
   groupHistoryByDay,
   listHistoryPackageNames,
 } from '../../src/domain/history';
-import { createState } from './builders';
+import { createState } from '../../test/domain/builders';
 
 const history = [
   { id: 'a', packageName: 'chat', outcome: 'played' },

@@ -1,5 +1,5 @@
 import { findKeywordError, matchesKeywords } from '../../src/domain/keywords';
-import { HUGE_TEXT_LENGTH } from './builders';
+import { HUGE_TEXT_LENGTH } from '../../test/domain/builders';
 
 describe('matchesKeywords', () => {
   it.each([

@@ -1,5 +1,5 @@
 import { parseNativeEvent } from '../../src/domain/nativeEvent';
-import { createNotification } from './builders';
+import { createNotification } from '../../test/domain/builders';
 
 function createPostedEvent(fields) {
   return {

@@ -4,7 +4,7 @@ import {
   parsePatternString,
 } from '../../src/domain/patternString';
 import { findSegmentsError } from '../../src/domain/segments';
-import { HUGE_TEXT_LENGTH, PROPERTY_OPTIONS } from './builders';
+import { HUGE_TEXT_LENGTH, PROPERTY_OPTIONS } from '../../test/domain/builders';
 
 const validSegments = fc
   .integer({ min: 2, max: 64 })

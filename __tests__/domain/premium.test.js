@@ -1,11 +1,11 @@
 import { getEffectiveState } from '../../src/domain/premium';
+import { createState } from '../../test/domain/builders';
 import {
   annRule,
   chatRule,
   doorbellSound,
   knockPattern,
 } from '../../test/testData';
-import { createState } from './builders';
 
 const FREE = { entitlement: { premium: false } };
 const LIBRARY = {

@@ -3,13 +3,13 @@ import {
   countSoundUses,
   resetMissingReferences,
 } from '../../src/domain/references';
+import { createState } from '../../test/domain/builders';
 import {
   annRule,
   chatRule,
   doorbellSound,
   knockPattern,
 } from '../../test/testData';
-import { createState } from './builders';
 
 const patternId = knockPattern.id;
 const soundId = doorbellSound.id;

@@ -1,6 +1,6 @@
 import { createRepeat, createRepeatAlert } from '../../src/domain/repeats';
+import { createState } from '../../test/domain/builders';
 import { chatRule } from '../../test/testData';
-import { createState } from './builders';
 
 const state = createState({
   appRules: [{ ...chatRule, repeatCount: 3, repeatIntervalSec: 5 }],

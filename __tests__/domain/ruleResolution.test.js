@@ -1,6 +1,6 @@
 import { NO_RULE, resolveAlert } from '../../src/domain/ruleResolution';
+import { createNotification, createState } from '../../test/domain/builders';
 import { annRule, chatApp, chatRule } from '../../test/testData';
-import { createNotification, createState } from './builders';
 
 function resolvePost(slices, fields, isDndActive = false) {
   const state = createState({

@@ -1,6 +1,6 @@
 import { listSetupChecks } from '../../src/domain/setupChecks';
+import { createState } from '../../test/domain/builders';
 import { chatRule } from '../../test/testData';
-import { createState } from './builders';
 
 function listChecks(slices) {
   const power = { canScheduleExactAlarms: false, isBatteryRestricted: false };

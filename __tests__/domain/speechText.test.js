@@ -2,7 +2,7 @@ import {
   createSpeechText,
   simplifyForSpeech,
 } from '../../src/domain/speechText';
-import { HUGE_TEXT_LENGTH } from './builders';
+import { HUGE_TEXT_LENGTH } from '../../test/domain/builders';
 
 describe('simplifyForSpeech', () => {
   it.each([

@@ -1,7 +1,7 @@
 import { createAlert } from '../../src/domain/alert';
 import { createMute } from '../../src/domain/mute';
 import { findSuppressionReason } from '../../src/domain/suppression';
-import { createState } from './builders';
+import { createState } from '../../test/domain/builders';
 
 const now = Date.parse('2025-01-15T23:30Z');
 const REVOKED = { isAccessGranted: false };

@@ -8,7 +8,7 @@ import {
   canAppendPulse,
   removeLastPulse,
 } from '../../src/domain/tapRecording';
-import { PROPERTY_OPTIONS } from './builders';
+import { PROPERTY_OPTIONS } from '../../test/domain/builders';
 
 describe('appendPulse', () => {
   it.each([

@@ -2,7 +2,7 @@ import {
   createDisconnectAlertConfig,
   createVibrateMessage,
 } from '../../src/domain/watchMessages';
-import { createState } from './builders';
+import { createState } from '../../test/domain/builders';
 
 describe('createVibrateMessage', () => {
   const alert = {

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { DEFAULT_LANGUAGE } from '../../src/domain/language';
-import { listUndefinedKeys } from './messages';
+import { listUndefinedKeys } from '../../test/locales/messages';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 const LITERAL_KEY_CALL = /\b(?:t|translateText)\(\s*'([^']+)'/g;

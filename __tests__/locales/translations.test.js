@@ -3,7 +3,11 @@ import { PRESET_PATTERNS } from '../../src/domain/patterns';
 import { BUILT_IN_SOUNDS } from '../../src/domain/sounds';
 import { foldCase } from '../../src/domain/text';
 import { resources } from '../../src/locales';
-import { listKeys, listMessages, listUndefinedKeys } from './messages';
+import {
+  listKeys,
+  listMessages,
+  listUndefinedKeys,
+} from '../../test/locales/messages';
 
 const PLACEHOLDER = /{{.*?}}/g;
 

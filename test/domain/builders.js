@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createNotification as fillNotificationFields } from '../../dev/fakeNotificationListener';
 import { appRuleSchema, contactRuleSchema } from '../../src/domain/schemas';
 import { DEFAULT_STORED_STATE } from '../../src/domain/storedSlices';
-import { chatNotification } from '../../test/testData';
+import { chatNotification } from '../testData';
 
 export const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 500 };
 
