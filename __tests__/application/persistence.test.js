@@ -285,12 +285,20 @@ describe('a failed write', () => {
   });
 
   it('is retried on the next event', async () => {
-    const { adapters, store } = await startWithUnsavedRule();
+    const { adapters } = await startWithUnsavedRule();
     adapters.storage.failsWrites = false;
 
     await adapters.notificationListener.removeNotification('unknown');
 
     expect(readStoredSlice(adapters, 'appRules')).toMatchObject([chatRule]);
+  });
+
+  it('is no longer reported after a successful retry', async () => {
+    const { adapters, store } = await startWithUnsavedRule();
+    adapters.storage.failsWrites = false;
+
+    await adapters.notificationListener.removeNotification('unknown');
+
     expect(store.getState().hasStorageWriteError).toBe(false);
   });
 

@@ -44,8 +44,15 @@ describe('adding', () => {
     await pickContact(adapters, annContact);
     await pressButton('Back');
 
-    expect(screen.getByText(/already in your list/)).toBeOnTheScreen();
     expect(screen.getAllByText('Ann')).toHaveLength(1);
+  });
+
+  it('reports a contact that already has a rule', async () => {
+    const { adapters } = await openContacts([annRule]);
+
+    await pickContact(adapters, annContact);
+
+    expect(screen.getByText(/already in your list/)).toBeOnTheScreen();
   });
 });
 

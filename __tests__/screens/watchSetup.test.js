@@ -18,16 +18,21 @@ it('opens the store on the watch', async () => {
   expect(adapters.systemUi.openedScreens).toMatchObject([
     { name: 'watchStore' },
   ]);
-  expect(screen.getByText('Continue on your watch.')).toBeOnTheScreen();
 });
 
-it('says so when no watch opens the store', async () => {
-  await openWatchSetup('disconnected');
+it.each([
+  ['companionAppMissing', 'Continue on your watch.'],
+  ['disconnected', /No watch answered/],
+])(
+  'reports opening the store in state %s as %s',
+  async (connectionState, expectedText) => {
+    await openWatchSetup(connectionState);
 
-  await pressButton('Open Play Store on watch');
+    await pressButton('Open Play Store on watch');
 
-  expect(screen.getByText(/No watch answered/)).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 it('detects a watch that connects without an event', async () => {
   const { adapters } = await openWatchSetup('notPaired');

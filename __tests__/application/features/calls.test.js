@@ -65,21 +65,30 @@ describe('a call from a contact with a rule', () => {
     ]);
   });
 
-  it.each([
+  describe.each([
     ['answered', answerCall],
     ['ended', removeCall],
     [
       'muted',
       ({ store }) => store.getState().muteAlerts({ durationMin: null }),
     ],
-  ])('stops when it is %s', async (_description, stopRinging) => {
-    const { adapters, store } = await startRinging();
+  ])('that is %s', (_description, stopRinging) => {
+    it('cancels the current ring', async () => {
+      const { adapters, store } = await startRinging();
 
-    await stopRinging({ adapters, store });
-    expect(adapters.vibrator.cancelCount).toBe(1);
+      await stopRinging({ adapters, store });
 
-    await adapters.clock.advanceTime(60000);
-    expect(adapters.vibrator.playedSegments).toHaveLength(1);
+      expect(adapters.vibrator.cancelCount).toBe(1);
+    });
+
+    it('plays no further ring', async () => {
+      const { adapters, store } = await startRinging();
+
+      await stopRinging({ adapters, store });
+      await adapters.clock.advanceTime(60000);
+
+      expect(adapters.vibrator.playedSegments).toHaveLength(1);
+    });
   });
 
   it('rings for an identical call on the same key', async () => {

@@ -38,10 +38,10 @@ it.each([
   expect(listLocalChimeTimes(adapters)).toEqual(expectedTimes);
 });
 
-it('plays its pattern on a connected watch, without the delay', async () => {
+it('plays its pattern on a connected watch', async () => {
   const { adapters, store } = await startChiming(
     { patternId: 'tap' },
-    { connectionState: 'connected', settings: { delaySec: 10 } },
+    { connectionState: 'connected' },
   );
 
   await adapters.clock.advanceTime(millisecondsInHour);
@@ -49,6 +49,14 @@ it('plays its pattern on a connected watch, without the delay', async () => {
   expect(store.getState().history).toMatchObject([
     { source: 'chime', patternId: 'tap', target: 'watch', outcome: 'played' },
   ]);
+});
+
+it('ignores the delay', async () => {
+  const { adapters } = await startChiming({}, { settings: { delaySec: 10 } });
+
+  await adapters.clock.advanceTime(millisecondsInHour);
+
+  expect(adapters.vibrator.playedSegments).toHaveLength(1);
 });
 
 it('follows a changed interval', async () => {

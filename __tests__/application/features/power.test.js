@@ -4,6 +4,18 @@ import {
   startTestRuntime,
 } from '../../../test/startTestRuntime';
 
+async function startWithoutExactAlarms() {
+  const adapters = await createTestAdapters();
+  adapters.powerSettings.status.canScheduleExactAlarms = false;
+  return startRuntimeOn(adapters);
+}
+
+it('reads the exact-alarm permission on start', async () => {
+  const { store } = await startWithoutExactAlarms();
+
+  expect(store.getState().power.canScheduleExactAlarms).toBe(false);
+});
+
 it.each([
   ['the app resumes', ({ appLifecycle }) => appLifecycle.resumeApp()],
   [
@@ -11,15 +23,13 @@ it.each([
     ({ powerSettings }) => powerSettings.setExactAlarmsAllowed(true),
   ],
 ])(
-  'reads the exact-alarm permission on start and when %s',
+  'reads the exact-alarm permission again when %s',
   async (_description, reportChange) => {
-    const adapters = await createTestAdapters();
-    adapters.powerSettings.status.canScheduleExactAlarms = false;
-    const { store } = await startRuntimeOn(adapters);
-    expect(store.getState().power.canScheduleExactAlarms).toBe(false);
-
+    const { adapters, store } = await startWithoutExactAlarms();
     adapters.powerSettings.status.canScheduleExactAlarms = true;
+
     await reportChange(adapters);
+
     expect(store.getState().power.canScheduleExactAlarms).toBe(true);
   },
 );

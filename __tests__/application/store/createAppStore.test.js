@@ -106,18 +106,28 @@ it('plays the app rule once the contact rule is deleted', async () => {
   ]);
 });
 
-it('restores the last quiet hours when they are switched on again', async () => {
+describe('quiet hours', () => {
   const quietHours = { quietStart: '23:15', quietEnd: '06:30' };
-  const { store } = await startTestRuntime({ settings: quietHours });
 
-  store.getState().setQuietHoursEnabled(false);
-  expect(store.getState().settings).toMatchObject({
-    quietStart: null,
-    quietEnd: null,
+  it('have null bounds when they are disabled', async () => {
+    const { store } = await startTestRuntime({ settings: quietHours });
+
+    store.getState().setQuietHoursEnabled(false);
+
+    expect(store.getState().settings).toMatchObject({
+      quietStart: null,
+      quietEnd: null,
+    });
   });
 
-  store.getState().setQuietHoursEnabled(true);
-  expect(store.getState().settings).toMatchObject(quietHours);
+  it('restore their last bounds when they are enabled again', async () => {
+    const { store } = await startTestRuntime({ settings: quietHours });
+    store.getState().setQuietHoursEnabled(false);
+
+    store.getState().setQuietHoursEnabled(true);
+
+    expect(store.getState().settings).toMatchObject(quietHours);
+  });
 });
 
 it.each([

@@ -27,14 +27,21 @@ it.each(['notPaired', 'companionAppMissing', 'disconnected'])(
 );
 
 describe('the disconnect alert', () => {
-  it('plays its pattern on the phone and is logged', async () => {
-    const { adapters, store } = await startConnected();
+  it('plays its pattern on the phone', async () => {
+    const { adapters } = await startConnected();
 
     await adapters.watchLink.setConnectionState('disconnected');
 
     expect(adapters.vibrator.playedSegments).toEqual([
       getPresetSegments('long'),
     ]);
+  });
+
+  it('is logged', async () => {
+    const { adapters, store } = await startConnected();
+
+    await adapters.watchLink.setConnectionState('disconnected');
+
     expect(store.getState().history).toMatchObject([
       { source: 'disconnect', outcome: 'played' },
     ]);
