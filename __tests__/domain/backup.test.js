@@ -17,7 +17,7 @@ function parseChangedBackup(changes) {
 }
 
 describe('parseBackup', () => {
-  it('opens backup format 1 whole', () => {
+  it('parses backup format 1 without loss', () => {
     expect(parseBackup(backupText)).toMatchObject({ content });
   });
 
@@ -26,7 +26,7 @@ describe('parseBackup', () => {
     ['CRLF line endings', backupText.replaceAll('\n', '\r\n')],
     ['escaped letters', backupText.replaceAll('é', '\\u00e9')],
     ['reordered keys', JSON.stringify({ ...content, version, format })],
-  ])('opens a backup saved with %s', (_, text) => {
+  ])('parses a backup saved with %s', (_, text) => {
     expect(parseBackup(text)).toMatchObject({ content });
   });
 

@@ -71,7 +71,7 @@ describe('matchContactRule', () => {
   it.each([
     ['part of a name', { title: 'Ann Lee' }],
     [
-      'a namesake with another number',
+      'the same name with another number',
       { personUri: 'tel:+12025550199', title: 'Ann' },
     ],
     ['a title that is not a sender', { category: 'promo', title: 'Ann' }],

@@ -13,7 +13,7 @@ const getStoredValue = sliceName => storageFormat1[`thrum.${sliceName}`].value;
 
 describe('decodeSlice', () => {
   it.each(Object.entries(storageFormat1))(
-    'opens %s of storage format 1 whole',
+    'decodes %s of storage format 1 without loss',
     (key, envelope) => {
       const sliceName = STORED_SLICE_NAMES.find(
         name => getStorageKey(name) === key,

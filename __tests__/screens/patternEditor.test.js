@@ -28,7 +28,7 @@ const getStringField = () => screen.getByLabelText('Pattern string');
 const advanceTimers = durationMs =>
   act(async () => jest.advanceTimersByTime(durationMs));
 
-/** Resolves to a function that lifts the finger. */
+/** Resolves to a function that ends the touch. */
 async function touchPad() {
   const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
   const controller = createGestureController(gesture);

@@ -2,13 +2,13 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-const SheetCountContext = createContext(null);
+const SheetCountSetterContext = createContext(null);
 
 /** Draws sheets above `children`, and hides `children` from TalkBack while one is open. */
 export function BottomSheetHost({ children }) {
   const [openSheetCount, setOpenSheetCount] = useState(0);
   return (
-    <SheetCountContext value={setOpenSheetCount}>
+    <SheetCountSetterContext value={setOpenSheetCount}>
       <Portal.Host>
         <View
           collapsable={false}
@@ -20,13 +20,13 @@ export function BottomSheetHost({ children }) {
           {children}
         </View>
       </Portal.Host>
-    </SheetCountContext>
+    </SheetCountSetterContext>
   );
 }
 
 /** Counts the calling component as an open sheet for as long as it is mounted. */
 export function useSheetRegistration() {
-  const setOpenSheetCount = useContext(SheetCountContext);
+  const setOpenSheetCount = useContext(SheetCountSetterContext);
   useEffect(() => {
     setOpenSheetCount(count => count + 1);
     return () => setOpenSheetCount(count => count - 1);

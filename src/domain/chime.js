@@ -21,7 +21,7 @@ export function getNextChimeTime({ intervalMin, pastTimes }, time) {
   return candidate;
 }
 
-/** Returns the chime time that `now` is still in time for, or null. */
+/** Returns the unplayed chime time at most `MAX_LATENESS_MS` before `now`, or null. */
 export function findCurrentChimeTime(schedule, now) {
   const chimeTime = getNextChimeTime(schedule, now - MAX_LATENESS_MS - 1);
   return chimeTime <= now ? chimeTime : null;

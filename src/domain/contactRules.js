@@ -40,7 +40,7 @@ function findContactRuleByNumber(contactRules, number) {
   );
 }
 
-/** `number` matched no rule, so a namesake whose rule has a number is someone else. */
+/** `number` matched no rule, so a rule with this `name` and any number is for another contact. */
 function findContactRuleByName(contactRules, name, number) {
   const foldedName = foldCase(name ?? '');
   if (foldedName === '') {

@@ -44,7 +44,7 @@ function createTextSchema(maxLength) {
   return v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(maxLength));
 }
 
-/** An absent field is null. Like every default here, this lets older records open. */
+/** An absent field is null. Like every default here, this keeps older records valid. */
 function defaultToNull(schema) {
   return v.nullish(schema, null);
 }

@@ -11,7 +11,7 @@ import {
 
 const token = 'tsecret';
 
-async function startAutomation(options) {
+async function startWithAutomation(options) {
   const runtime = await startTestRuntime({
     premium: true,
     automation: { enabled: true, token },
@@ -42,7 +42,9 @@ describe('mute commands', () => {
   ])(
     '%s with %j, when muted is %s, gives %j',
     async (action, extras, muted, expectedMute) => {
-      const { store, sendCommand } = await startAutomation({ mute: { muted } });
+      const { store, sendCommand } = await startWithAutomation({
+        mute: { muted },
+      });
 
       await sendCommand(action, extras);
 
@@ -58,7 +60,7 @@ describe('the play command', () => {
     [' KNOCK ', knockPattern.segments],
     ['0, 400, 200, 400', [0, 400, 200, 400]],
   ])('plays the pattern "%s"', async (pattern, expectedSegments) => {
-    const { adapters, sendCommand } = await startAutomation();
+    const { adapters, sendCommand } = await startWithAutomation();
 
     await sendCommand(ACTIONS.play, { pattern });
 
@@ -70,7 +72,7 @@ describe('the play command', () => {
     ['watch', 'watch'],
     ['phone', 'phone'],
   ])('with target %s is logged as played on the %s', async (target, device) => {
-    const { store, sendCommand } = await startAutomation({
+    const { store, sendCommand } = await startWithAutomation({
       connectionState: 'connected',
     });
 
@@ -82,7 +84,7 @@ describe('the play command', () => {
   });
 
   it('obeys the mute', async () => {
-    const { store, sendCommand } = await startAutomation({
+    const { store, sendCommand } = await startWithAutomation({
       mute: { muted: true },
     });
 
@@ -92,7 +94,7 @@ describe('the play command', () => {
   });
 
   it('needs no notification access', async () => {
-    const { adapters, sendCommand } = await startAutomation({
+    const { adapters, sendCommand } = await startWithAutomation({
       isAccessGranted: false,
     });
 
@@ -120,7 +122,7 @@ describe('rule commands', () => {
       [{ ...chatRule, patternId: knockPattern.id }],
     ],
   ])('%s with %j changes the rule', async (action, extras, expectedRules) => {
-    const { store, sendCommand } = await startAutomation();
+    const { store, sendCommand } = await startWithAutomation();
 
     await sendCommand(action, extras);
 
@@ -128,7 +130,7 @@ describe('rule commands', () => {
   });
 
   it('apply in order when the lookup of the app is slow', async () => {
-    const { adapters, store, sendCommand } = await startAutomation({
+    const { adapters, store, sendCommand } = await startWithAutomation({
       appRules: [],
     });
     const finishLookup = suspendNextCall(adapters.installedApps, 'getApp');
@@ -166,7 +168,7 @@ describe.each([
   ['unknownApp', ACTIONS.disableApp, {}, {}],
 ])('the refusal %s of %s with %j', (cause, action, extras, options) => {
   it('is recorded', async () => {
-    const { adapters, store, sendCommand } = await startAutomation(options);
+    const { adapters, store, sendCommand } = await startWithAutomation(options);
 
     await sendCommand(action, extras);
 
@@ -178,7 +180,7 @@ describe.each([
   });
 
   it('changes nothing else', async () => {
-    const { store, sendCommand } = await startAutomation(options);
+    const { store, sendCommand } = await startWithAutomation(options);
     const initialState = store.getState();
 
     await sendCommand(action, extras);
@@ -195,7 +197,7 @@ describe.each([
 
 describe('the token', () => {
   it('is created when automation is first enabled', async () => {
-    const { store } = await startAutomation({ automation: {} });
+    const { store } = await startWithAutomation({ automation: {} });
 
     store.getState().setAutomationEnabled(true);
 
@@ -203,7 +205,7 @@ describe('the token', () => {
   });
 
   it('is kept while automation is off', async () => {
-    const { store } = await startAutomation();
+    const { store } = await startWithAutomation();
 
     store.getState().setAutomationEnabled(false);
     store.getState().setAutomationEnabled(true);
@@ -212,7 +214,7 @@ describe('the token', () => {
   });
 
   it('is refused once it has been regenerated', async () => {
-    const { store, sendCommand } = await startAutomation();
+    const { store, sendCommand } = await startWithAutomation();
     store.getState().regenerateAutomationToken();
 
     await sendCommand(ACTIONS.mute);
@@ -226,7 +228,7 @@ describe('the test command', () => {
     ['the alert', {}, { alert: { outcome: 'played' } }],
     ['the refusal', { automation: {} }, { refusalCause: 'automationOff' }],
   ])('resolves to %s', async (_description, options, expectedResult) => {
-    const { services } = await startAutomation(options);
+    const { services } = await startWithAutomation(options);
 
     expect(await services.automation.sendTestCommand()).toMatchObject(
       expectedResult,
@@ -234,7 +236,7 @@ describe('the test command', () => {
   });
 
   it('resolves to null when its broadcast does not arrive', async () => {
-    const { adapters, services } = await startAutomation();
+    const { adapters, services } = await startWithAutomation();
     jest.spyOn(adapters.automationSender, 'sendBroadcast').mockResolvedValue();
 
     const result = services.automation.sendTestCommand();

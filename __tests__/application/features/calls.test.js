@@ -23,7 +23,7 @@ const answerCall = ({ adapters }) =>
 const startWithContact = options =>
   startTestRuntime({ premium: true, contactRules: [annRule], ...options });
 
-async function startRinging(options) {
+async function startWithRingingCall(options) {
   const runtime = await startWithContact(options);
   await runtime.adapters.notificationListener.postNotification(ringingCall);
   return { ...runtime, startTime: runtime.adapters.clock.getTime() };
@@ -31,7 +31,7 @@ async function startRinging(options) {
 
 describe('a call from a contact with a rule', () => {
   it('repeats the pattern 1 s apart', async () => {
-    const { adapters, startTime } = await startRinging();
+    const { adapters, startTime } = await startWithRingingCall();
 
     await adapters.clock.advanceTime(2 * RING_PERIOD_MS);
 
@@ -43,7 +43,7 @@ describe('a call from a contact with a rule', () => {
   });
 
   it('plays the rings that end within 60 s', async () => {
-    const { adapters } = await startRinging();
+    const { adapters } = await startWithRingingCall();
 
     await adapters.clock.advanceTime(180000);
 
@@ -51,7 +51,7 @@ describe('a call from a contact with a rule', () => {
   });
 
   it('is logged once, however often it is updated', async () => {
-    const { adapters, store } = await startRinging();
+    const { adapters, store } = await startWithRingingCall();
     await adapters.clock.advanceTime(5000);
 
     await adapters.notificationListener.postNotification({
@@ -74,7 +74,7 @@ describe('a call from a contact with a rule', () => {
     ],
   ])('that is %s', (_description, stopRinging) => {
     it('cancels the current ring', async () => {
-      const { adapters, store } = await startRinging();
+      const { adapters, store } = await startWithRingingCall();
 
       await stopRinging({ adapters, store });
 
@@ -82,7 +82,7 @@ describe('a call from a contact with a rule', () => {
     });
 
     it('plays no further ring', async () => {
-      const { adapters, store } = await startRinging();
+      const { adapters, store } = await startWithRingingCall();
 
       await stopRinging({ adapters, store });
       await adapters.clock.advanceTime(60000);
@@ -92,7 +92,7 @@ describe('a call from a contact with a rule', () => {
   });
 
   it('rings for an identical call on the same key', async () => {
-    const { adapters, startTime } = await startRinging();
+    const { adapters, startTime } = await startWithRingingCall();
     await adapters.clock.advanceTime(500);
     await removeCall({ adapters });
 
@@ -107,7 +107,7 @@ describe('a call from a contact with a rule', () => {
   });
 
   it('makes a message wait until it has ended', async () => {
-    const { adapters } = await startRinging({ appRules: [mailRule] });
+    const { adapters } = await startWithRingingCall({ appRules: [mailRule] });
     await adapters.notificationListener.postNotification(mailNotification);
     await adapters.clock.advanceTime(RING_PERIOD_MS);
 
@@ -130,7 +130,7 @@ describe('a call on the watch', () => {
   };
 
   it('plays the call sound again only once it has ended', async () => {
-    const { adapters } = await startRinging(withCallSound);
+    const { adapters } = await startWithRingingCall(withCallSound);
 
     await adapters.clock.advanceTime(2 * RING_PERIOD_MS);
 
@@ -148,7 +148,7 @@ describe('a call on the watch', () => {
   ])(
     'stops the sound for %s between two rings',
     async (_description, stopRinging) => {
-      const { adapters } = await startRinging(withCallSound);
+      const { adapters } = await startWithRingingCall(withCallSound);
       await adapters.clock.advanceTime(2000);
 
       await stopRinging({ adapters });
@@ -159,7 +159,7 @@ describe('a call on the watch', () => {
   );
 
   it('continues on the phone when the watch disconnects', async () => {
-    const { adapters } = await startRinging(withCallSound);
+    const { adapters } = await startWithRingingCall(withCallSound);
 
     await adapters.watchLink.setConnectionState('disconnected');
     await adapters.clock.advanceTime(2 * RING_PERIOD_MS);
@@ -198,7 +198,7 @@ describe('a call from anyone else', () => {
   };
 
   it('plays the app rule once', async () => {
-    const { adapters } = await startRinging(withAppRules);
+    const { adapters } = await startWithRingingCall(withAppRules);
 
     await adapters.clock.advanceTime(180000);
 
@@ -208,7 +208,7 @@ describe('a call from anyone else', () => {
   });
 
   it('does not stop a later alert when it ends', async () => {
-    const { adapters } = await startRinging(withAppRules);
+    const { adapters } = await startWithRingingCall(withAppRules);
     await adapters.clock.advanceTime(5000);
     await adapters.notificationListener.postNotification(mailNotification);
 
@@ -246,7 +246,7 @@ describe('the announcement', () => {
     ['while speech is off', { speech: { readCalls: true } }],
     ['while muted', { speech, mute: { muted: true } }],
   ])('is omitted %s', async (_description, options) => {
-    const { adapters } = await startRinging(options);
+    const { adapters } = await startWithRingingCall(options);
 
     await adapters.clock.advanceTime(20000);
 
@@ -254,7 +254,7 @@ describe('the announcement', () => {
   });
 
   it('is omitted when the call ends during the first ring', async () => {
-    const { adapters } = await startRinging({ speech });
+    const { adapters } = await startWithRingingCall({ speech });
 
     await removeCall({ adapters });
     await adapters.clock.advanceTime(20000);
@@ -263,7 +263,7 @@ describe('the announcement', () => {
   });
 
   it('stops when the call is answered', async () => {
-    const { adapters } = await startRinging({ speech });
+    const { adapters } = await startWithRingingCall({ speech });
     await adapters.clock.advanceTime(2000);
 
     await answerCall({ adapters });

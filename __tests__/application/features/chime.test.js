@@ -7,7 +7,7 @@ import {
   startTestRuntime,
 } from '../../../test/startTestRuntime';
 
-function startChiming(chimeFields, options) {
+function startWithChime(chimeFields, options) {
   return startTestRuntime({
     premium: true,
     chime: { enabled: true, ...chimeFields },
@@ -28,7 +28,7 @@ it.each([
   [10, ['12:10', '12:20']],
   [5, ['12:05', '12:10']],
 ])('chimes every %i min at %j', async (intervalMin, expectedTimes) => {
-  const { adapters } = await startChiming(
+  const { adapters } = await startWithChime(
     { intervalMin },
     { startTime: Date.parse('2027-01-11T12:03:20Z') },
   );
@@ -39,7 +39,7 @@ it.each([
 });
 
 it('plays its pattern on a connected watch', async () => {
-  const { adapters, store } = await startChiming(
+  const { adapters, store } = await startWithChime(
     { patternId: 'tap' },
     { connectionState: 'connected' },
   );
@@ -52,7 +52,7 @@ it('plays its pattern on a connected watch', async () => {
 });
 
 it('ignores the delay', async () => {
-  const { adapters } = await startChiming({}, { settings: { delaySec: 10 } });
+  const { adapters } = await startWithChime({}, { settings: { delaySec: 10 } });
 
   await adapters.clock.advanceTime(millisecondsInHour);
 
@@ -60,7 +60,7 @@ it('ignores the delay', async () => {
 });
 
 it('follows a changed interval', async () => {
-  const { adapters, store } = await startChiming();
+  const { adapters, store } = await startWithChime();
 
   store.getState().updateChime({ intervalMin: 30 });
   await adapters.clock.advanceTime(millisecondsInHour);
@@ -69,7 +69,7 @@ it('follows a changed interval', async () => {
 });
 
 it('cancels its alarm when it is switched off', async () => {
-  const { adapters, store } = await startChiming();
+  const { adapters, store } = await startWithChime();
 
   store.getState().updateChime({ enabled: false });
 
@@ -77,7 +77,7 @@ it('cancels its alarm when it is switched off', async () => {
 });
 
 it('does not play a late chime once it is switched off', async () => {
-  const { adapters, store } = await startChiming();
+  const { adapters, store } = await startWithChime();
   adapters.clock.cancelAlarm();
   await adapters.clock.advanceTime(millisecondsInHour);
 
@@ -108,7 +108,7 @@ describe('suppression', () => {
   ])(
     'is decided for %s',
     async (_description, chimeFields, options, reason) => {
-      const { adapters, store } = await startChiming(chimeFields, options);
+      const { adapters, store } = await startWithChime(chimeFields, options);
 
       await adapters.clock.advanceTime(millisecondsInHour);
 
@@ -147,7 +147,7 @@ describe('local time', () => {
     'is followed through %s',
     async (_description, timeZone, isoTime, expectedTimes) => {
       setTimeZone(timeZone);
-      const { adapters } = await startChiming(
+      const { adapters } = await startWithChime(
         {},
         { startTime: Date.parse(isoTime) },
       );
@@ -159,7 +159,7 @@ describe('local time', () => {
   );
 
   it('is followed into another zone', async () => {
-    const { adapters } = await startChiming();
+    const { adapters } = await startWithChime();
 
     setTimeZone('Asia/Kathmandu');
     adapters.eventQueue.enqueueEvent({ type: 'scheduleInvalidated' });
@@ -170,8 +170,8 @@ describe('local time', () => {
 });
 
 describe('after a reboot', () => {
-  async function rebootFor(durationMs) {
-    const { adapters } = await startChiming();
+  async function simulateReboot(durationMs) {
+    const { adapters } = await startWithChime();
     killProcess(adapters);
     adapters.clock.cancelAlarm();
     await adapters.clock.advanceTime(durationMs);
@@ -185,7 +185,7 @@ describe('after a reboot', () => {
     [63, [{ outcome: 'failed', reason: 'missedDeadline' }]],
     [330, [{ outcome: 'failed', reason: 'missedDeadline' }]],
   ])('of %i min logs %j', async (durationMin, expectedHistory) => {
-    const { store } = await rebootFor(durationMin * millisecondsInMinute);
+    const { store } = await simulateReboot(durationMin * millisecondsInMinute);
 
     expect(store.getState().history).toMatchObject(expectedHistory);
   });
@@ -194,7 +194,9 @@ describe('after a reboot', () => {
     [30, '13:00'],
     [330, '18:00'],
   ])('of %i min chimes next at %s', async (durationMin, expectedTime) => {
-    const { adapters } = await rebootFor(durationMin * millisecondsInMinute);
+    const { adapters } = await simulateReboot(
+      durationMin * millisecondsInMinute,
+    );
 
     await adapters.clock.advanceTime(millisecondsInHour);
 
@@ -204,7 +206,7 @@ describe('after a reboot', () => {
 
 describe('after the 13:00 chime', () => {
   it('a restart does not play it again', async () => {
-    const { adapters } = await startChiming();
+    const { adapters } = await startWithChime();
     await adapters.clock.advanceTime(millisecondsInHour);
 
     await restartTestRuntime(adapters);
@@ -217,7 +219,7 @@ describe('after the 13:00 chime', () => {
     ['09:50', ['10:00', '11:00']],
     ['17:50', ['18:00', '19:00']],
   ])('a clock jump to %s is followed by %j', async (newTime, expectedTimes) => {
-    const { adapters } = await startChiming();
+    const { adapters } = await startWithChime();
     await adapters.clock.advanceTime(millisecondsInHour);
 
     await adapters.clock.setTime(Date.parse(`2027-01-11T${newTime}Z`));

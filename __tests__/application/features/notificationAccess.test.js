@@ -43,7 +43,7 @@ it('alerts after the event that reported access has failed', async () => {
 });
 
 describe('a granted listener that is disconnected', () => {
-  async function startDisconnected() {
+  async function startWithUnboundListener() {
     const adapters = await createTestAdapters();
     await adapters.notificationListener.disconnectListener();
     return startRuntimeOn(adapters);
@@ -53,7 +53,7 @@ describe('a granted listener that is disconnected', () => {
     ['when the app resumes', ({ appLifecycle }) => appLifecycle.resumeApp()],
     ['3 s after the start', ({ clock }) => clock.advanceTime(3000)],
   ])('is bound again %s', async (_description, triggerRebind) => {
-    const { adapters, store } = await startDisconnected();
+    const { adapters, store } = await startWithUnboundListener();
 
     await triggerRebind(adapters);
 
@@ -61,7 +61,7 @@ describe('a granted listener that is disconnected', () => {
   });
 
   it('gets no rebind request when Android binds it after the start', async () => {
-    const { adapters } = await startDisconnected();
+    const { adapters } = await startWithUnboundListener();
     const requestRebind = jest.spyOn(
       adapters.notificationListener,
       'requestRebind',
@@ -79,7 +79,7 @@ describe('a granted listener that is disconnected', () => {
   ])(
     'with canRebind %s makes reconnectListener open %j',
     async (canRebind, expectedScreens) => {
-      const { adapters, services } = await startDisconnected();
+      const { adapters, services } = await startWithUnboundListener();
       adapters.notificationListener.canRebind = canRebind;
 
       services.access.reconnectListener();

@@ -37,14 +37,14 @@ describe('buying', () => {
     });
   });
 
-  it('is not undone by an earlier query that answers later', async () => {
+  it('is not undone by an earlier query that resolves later', async () => {
     const { adapters, services, store } = await startTestRuntime();
-    const answerQuery = suspendNextCall(adapters.billing, 'getEntitlement');
+    const resolveQuery = suspendNextCall(adapters.billing, 'getEntitlement');
     await adapters.appLifecycle.resumeApp();
     await services.purchases.purchasePremium();
 
     adapters.billing.purchaseState = null;
-    await answerQuery();
+    await resolveQuery();
 
     expect(store.getState().entitlement.premium).toBe(true);
   });

@@ -18,7 +18,7 @@ import {
 
 const repeatingRule = { ...chatRule, repeatCount: 2, repeatIntervalSec: 10 };
 
-async function startRepeating(options) {
+async function startWithPendingRepeat(options) {
   const runtime = await startTestRuntime({
     premium: true,
     appRules: [repeatingRule, mailRule],
@@ -67,7 +67,7 @@ const STOP_CAUSES = [
 it.each([5, 59, 60, 300])(
   'repeats every %i s until the count is reached',
   async repeatIntervalSec => {
-    const { adapters, startTime } = await startRepeating({
+    const { adapters, startTime } = await startWithPendingRepeat({
       appRules: [{ ...repeatingRule, repeatIntervalSec }],
     });
 
@@ -82,7 +82,9 @@ it.each([5, 59, 60, 300])(
 );
 
 it('logs a repeat with the pattern of its contact', async () => {
-  const { adapters, store } = await startRepeating({ contactRules: [annRule] });
+  const { adapters, store } = await startWithPendingRepeat({
+    contactRules: [annRule],
+  });
 
   await adapters.clock.advanceTime(10000);
 
@@ -96,7 +98,7 @@ it('logs a repeat with the pattern of its contact', async () => {
 });
 
 it('delays only the first alert', async () => {
-  const { adapters, startTime } = await startRepeating({
+  const { adapters, startTime } = await startWithPendingRepeat({
     settings: { delaySec: 3 },
   });
 
@@ -108,7 +110,7 @@ it('delays only the first alert', async () => {
 });
 
 it('restarts the count for a new alert on the same key', async () => {
-  const { adapters, startTime } = await startRepeating();
+  const { adapters, startTime } = await startWithPendingRepeat();
   await adapters.clock.advanceTime(11000);
 
   await adapters.notificationListener.postNotification(createChatMessage(2));
@@ -120,7 +122,7 @@ it('restarts the count for a new alert on the same key', async () => {
 });
 
 it('continues after a restart', async () => {
-  const { adapters, startTime } = await startRepeating();
+  const { adapters, startTime } = await startWithPendingRepeat();
   await adapters.clock.advanceTime(15000);
 
   await restartTestRuntime(adapters);
@@ -136,7 +138,7 @@ it.each([
 ])(
   'logs a repeat that is %i ms late as %j',
   async (latenessMs, expectedEvent) => {
-    const { adapters } = await startRepeating();
+    const { adapters } = await startWithPendingRepeat();
     killProcess(adapters);
     await adapters.clock.advanceTime(10000 + latenessMs);
 
@@ -147,7 +149,7 @@ it.each([
 );
 
 it('repeats an alert that did not reach the watch', async () => {
-  const { adapters } = await startRepeating({
+  const { adapters } = await startWithPendingRepeat({
     connectionState: 'disconnected',
     appRules: [{ ...repeatingRule, target: 'watch' }],
   });
@@ -159,7 +161,7 @@ it('repeats an alert that did not reach the watch', async () => {
 });
 
 it('does not repeat a suppressed alert', async () => {
-  const { adapters, store } = await startRepeating({
+  const { adapters, store } = await startWithPendingRepeat({
     appRules: [{ ...repeatingRule, keywords: ['urgent'] }],
   });
 
@@ -169,7 +171,7 @@ it('does not repeat a suppressed alert', async () => {
 });
 
 it('does not repeat a notification that was dismissed during the delay', async () => {
-  const { adapters, store } = await startRepeating({
+  const { adapters, store } = await startWithPendingRepeat({
     settings: { delaySec: 3 },
   });
 
@@ -180,7 +182,7 @@ it('does not repeat a notification that was dismissed during the delay', async (
 });
 
 it('suppresses a repeat during do not disturb', async () => {
-  const { adapters, store } = await startRepeating();
+  const { adapters, store } = await startWithPendingRepeat();
 
   adapters.notificationListener.setDndActive(true);
   await adapters.clock.advanceTime(10000);
@@ -189,7 +191,7 @@ it('suppresses a repeat during do not disturb', async () => {
 });
 
 it.each(STOP_CAUSES)('stops after %s', async (_description, stopRepeats) => {
-  const { adapters, store } = await startRepeating();
+  const { adapters, store } = await startWithPendingRepeat();
 
   await stopRepeats({ adapters, store });
   await adapters.clock.advanceTime(60000);
@@ -199,7 +201,7 @@ it.each(STOP_CAUSES)('stops after %s', async (_description, stopRepeats) => {
 
 describe('a repeat that waits for another alert', () => {
   async function startWithWaitingRepeat() {
-    const { adapters, store } = await startRepeating();
+    const { adapters, store } = await startWithPendingRepeat();
     await adapters.clock.advanceTime(9900);
     await adapters.notificationListener.postNotification(mailNotification);
     await adapters.clock.advanceTime(200);

@@ -8,7 +8,7 @@ import {
 import { startTestRuntime } from '../../../test/startTestRuntime';
 
 /** Resolves while `App 0` is spoken and `App 1` and `App 2` wait. */
-async function startSpeaking(speechFields) {
+async function startWithQueuedTexts(speechFields) {
   const { rules, notifications } = createDistinctApps(3, { tts: true });
   const runtime = await startTestRuntime({
     premium: true,
@@ -21,7 +21,7 @@ async function startSpeaking(speechFields) {
 }
 
 it('speaks one text after another', async () => {
-  const { adapters } = await startSpeaking();
+  const { adapters } = await startWithQueuedTexts();
 
   await adapters.clock.advanceTime(UTTERANCE_DURATION_MS);
 
@@ -57,7 +57,7 @@ it.each([
     ({ store }) => store.getState().updateSpeech({ enabled: false }),
   ],
 ])('drops the waiting texts when %s', async (_description, suppressSpeech) => {
-  const { adapters, store } = await startSpeaking();
+  const { adapters, store } = await startWithQueuedTexts();
 
   suppressSpeech({ adapters, store });
   await adapters.clock.advanceTime(20000);
@@ -66,7 +66,7 @@ it.each([
 });
 
 it('stops at once on mute', async () => {
-  const { adapters, store } = await startSpeaking();
+  const { adapters, store } = await startWithQueuedTexts();
 
   store.getState().muteAlerts({ durationMin: null });
   await flushMicrotasks();
@@ -76,7 +76,7 @@ it('stops at once on mute', async () => {
 
 describe('shaking', () => {
   it('once skips the current text', async () => {
-    const { adapters } = await startSpeaking();
+    const { adapters } = await startWithQueuedTexts();
 
     await adapters.shakeDetector.emitShake();
 
@@ -89,7 +89,7 @@ describe('shaking', () => {
   ])(
     'again after %i ms leaves isSpeaking %s',
     async (elapsedMs, expectedResult) => {
-      const { adapters } = await startSpeaking();
+      const { adapters } = await startWithQueuedTexts();
       await adapters.shakeDetector.emitShake();
       await adapters.clock.advanceTime(elapsedMs);
 
@@ -102,7 +102,7 @@ describe('shaking', () => {
 
 describe('the accelerometer', () => {
   it('runs only while speaking', async () => {
-    const { adapters } = await startSpeaking();
+    const { adapters } = await startWithQueuedTexts();
     expect(adapters.shakeDetector.isRunning()).toBe(true);
 
     await adapters.clock.advanceTime(3 * UTTERANCE_DURATION_MS);
@@ -110,7 +110,7 @@ describe('the accelerometer', () => {
   });
 
   it('does not run without shakeControl', async () => {
-    const { adapters } = await startSpeaking({ shakeControl: false });
+    const { adapters } = await startWithQueuedTexts({ shakeControl: false });
 
     expect(adapters.shakeDetector.isRunning()).toBe(false);
   });

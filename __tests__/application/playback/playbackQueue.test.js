@@ -62,7 +62,7 @@ describe('overlapping alerts', () => {
   it.each([
     ['vibrator', 'vibrate'],
     ['clock', 'getMonotonicTime'],
-  ])('go on when %s.%s throws for one', async (adapterName, methodName) => {
+  ])('continue when %s.%s throws for one', async (adapterName, methodName) => {
     const { rules, notifications } = createDistinctApps(3);
     const { adapters, store } = await startTestRuntime({ appRules: rules });
     await postNotifications(adapters, notifications);

@@ -8,7 +8,7 @@ import {
   mailNotification,
 } from '../../../test/testData';
 
-const startConnected = () =>
+const startWithConnectedWatch = () =>
   startTestRuntime({
     connectionState: 'connected',
     settings: { disconnectAlert: true, quietStart: '22:00', quietEnd: '07:00' },
@@ -24,7 +24,7 @@ function isSuppressedOnWatch({ watchLink }, isoTime) {
 afterEach(() => setTimeZone('UTC'));
 
 it('sends the config on start', async () => {
-  const { adapters } = await startConnected();
+  const { adapters } = await startWithConnectedWatch();
 
   expect(adapters.watchLink.disconnectAlert).toMatchObject({
     enabled: true,
@@ -42,7 +42,7 @@ it('sends the config only once a watch is paired', async () => {
 });
 
 it('sends a changed setting', async () => {
-  const { adapters, store } = await startConnected();
+  const { adapters, store } = await startWithConnectedWatch();
 
   store.getState().updateSettings({ disconnectAlert: false });
 
@@ -57,7 +57,7 @@ it.each([
 ])(
   'with a 15-minute mute and quiet hours, marks %s as suppressed: %s',
   async (isoTime, expectedResult) => {
-    const { adapters, store } = await startConnected();
+    const { adapters, store } = await startWithConnectedWatch();
 
     store.getState().muteAlerts({ durationMin: 15 });
 
@@ -66,7 +66,7 @@ it.each([
 );
 
 it('moves the quiet hours with the time zone', async () => {
-  const { adapters } = await startConnected();
+  const { adapters } = await startWithConnectedWatch();
 
   setTimeZone('Asia/Tokyo');
   await adapters.clock.setTime(adapters.clock.getTime());
@@ -80,7 +80,7 @@ it.each([
 ])(
   'on a notification after %i ms renews the config %i times',
   async (elapsedMs, expectedCount) => {
-    const { adapters } = await startConnected();
+    const { adapters } = await startWithConnectedWatch();
     const putDisconnectAlert = jest.spyOn(
       adapters.watchLink,
       'putDisconnectAlert',
@@ -94,7 +94,7 @@ it.each([
 );
 
 it('retries a failed update on the next notification', async () => {
-  const { adapters, store } = await startConnected();
+  const { adapters, store } = await startWithConnectedWatch();
   throwOnNextCall(adapters.watchLink, 'putDisconnectAlert');
   store.getState().updateSettings({ disconnectAlert: false });
 

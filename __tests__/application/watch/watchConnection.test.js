@@ -7,7 +7,7 @@ import {
 } from '../../../test/startTestRuntime';
 import { getPresetSegments } from '../../../test/testData';
 
-const startConnected = options =>
+const startWithConnectedWatch = options =>
   startTestRuntime({
     connectionState: 'connected',
     settings: { disconnectAlert: true },
@@ -17,7 +17,7 @@ const startConnected = options =>
 it.each(['notPaired', 'companionAppMissing', 'disconnected'])(
   'reads the state %s when the app resumes',
   async connectionState => {
-    const { adapters, store } = await startConnected();
+    const { adapters, store } = await startWithConnectedWatch();
     adapters.watchLink.connectionState = connectionState;
 
     await adapters.appLifecycle.resumeApp();
@@ -28,7 +28,7 @@ it.each(['notPaired', 'companionAppMissing', 'disconnected'])(
 
 describe('the disconnect alert', () => {
   it('plays its pattern on the phone', async () => {
-    const { adapters } = await startConnected();
+    const { adapters } = await startWithConnectedWatch();
 
     await adapters.watchLink.setConnectionState('disconnected');
 
@@ -38,7 +38,7 @@ describe('the disconnect alert', () => {
   });
 
   it('is logged', async () => {
-    const { adapters, store } = await startConnected();
+    const { adapters, store } = await startWithConnectedWatch();
 
     await adapters.watchLink.setConnectionState('disconnected');
 
@@ -55,7 +55,7 @@ describe('the disconnect alert', () => {
   ])(
     'plays %i times for the states %j',
     async (expectedCount, connectionStates) => {
-      const { adapters } = await startConnected();
+      const { adapters } = await startWithConnectedWatch();
 
       for (const connectionState of connectionStates) {
         await adapters.watchLink.setConnectionState(connectionState);
@@ -67,7 +67,7 @@ describe('the disconnect alert', () => {
   );
 
   it('does not play again after a restart', async () => {
-    const { adapters } = await startConnected();
+    const { adapters } = await startWithConnectedWatch();
     await adapters.watchLink.setConnectionState('disconnected');
 
     await restartTestRuntime(adapters);
@@ -76,7 +76,7 @@ describe('the disconnect alert', () => {
   });
 
   it('plays once for a disconnection that starts the process', async () => {
-    const { adapters } = await startConnected();
+    const { adapters } = await startWithConnectedWatch();
     killProcess(adapters);
     await adapters.watchLink.setConnectionState('disconnected');
 
@@ -105,7 +105,7 @@ describe('the disconnect alert', () => {
   ])(
     'does not play while %s',
     async (_description, options, expectedHistory) => {
-      const { adapters, store } = await startConnected(options);
+      const { adapters, store } = await startWithConnectedWatch(options);
 
       await adapters.watchLink.setConnectionState('disconnected');
 

@@ -65,7 +65,7 @@ export function createCalls(context, { speech }) {
 
   /** Repeats the settled `firstRing` for a contact with a rule, and announces the caller. */
   async function continueCall(firstRing, notification) {
-    // Speech must neither announce a call that has ended nor go on during an answered one.
+    // Speech must neither announce a call that has ended nor continue during an answered one.
     firstRing.callSignal.addEventListener('abort', speech.stopSpeech);
     if (firstRing.outcome === 'played') {
       await Promise.all([

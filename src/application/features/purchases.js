@@ -3,7 +3,7 @@ export function startPurchases({ adapters, store, dispatcher }) {
   const { billing } = adapters;
   let isPurchasing = false;
 
-  /** Stores the store's answer and returns `unlocked`, `pending` or `notOwned`. */
+  /** Stores the billing response and returns `unlocked`, `pending` or `notOwned`. */
   function saveEntitlement({ isPending, ...entitlement }) {
     store.setState({ entitlement, isPurchasePending: isPending });
     if (entitlement.premium) {
@@ -16,10 +16,10 @@ export function startPurchases({ adapters, store, dispatcher }) {
   async function requestEntitlement(sendRequest) {
     const wasPremium = store.getState().entitlement.premium;
     try {
-      const answer = await sendRequest();
+      const response = await sendRequest();
       // A slow query must not revoke a purchase that completed in the meantime.
       const isOutdated = !wasPremium && store.getState().entitlement.premium;
-      return isOutdated ? 'unlocked' : saveEntitlement(answer);
+      return isOutdated ? 'unlocked' : saveEntitlement(response);
     } catch (error) {
       return error.code === 'cancelled' ? 'cancelled' : 'unavailable';
     }
@@ -42,7 +42,7 @@ export function startPurchases({ adapters, store, dispatcher }) {
   return {
     purchasePremium,
     restorePurchase: () => requestEntitlement(() => billing.restore()),
-    /** Resolves to the formatted price, or null when the store is unavailable. */
+    /** Resolves to the formatted price, or null when billing is unavailable. */
     getPrice: () => billing.getPrice().catch(() => null),
   };
 }

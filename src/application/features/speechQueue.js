@@ -57,7 +57,7 @@ export function createSpeechQueue({ adapters, store }) {
   }
 
   /**
-   * Speaks `text` if `canSpeak()` holds when its turn comes. The call that starts
+   * Speaks `text` if `canSpeak()` is true when it is dequeued. The call that starts
    * the queue resolves when it is empty; the others resolve at once.
    */
   async function enqueueText(text, canSpeak) {

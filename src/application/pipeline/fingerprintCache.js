@@ -57,7 +57,7 @@ export function createFingerprintCache(store) {
     }
   }
 
-  /** Without an event time, a fingerprint cannot tell tomorrow's reminder from today's. */
+  /** Without an event time, a fingerprint is equal for every occurrence of a recurring notification. */
   function hasEventTime(key) {
     return findFingerprint(key)?.eventTime !== 0;
   }

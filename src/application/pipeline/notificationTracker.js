@@ -108,7 +108,7 @@ export function createNotificationTracker(store) {
     }
   }
 
-  /** Records the removal of every key that went away while the listener was disconnected. */
+  /** Records the removal of every key that became inactive while the listener was disconnected. */
   function removeAbsentKeys(activeNotifications, time) {
     const activeKeys = new Set(activeNotifications.map(({ key }) => key));
     [...statesByKey.keys()]

@@ -54,7 +54,7 @@ export function createPlaybackQueue(context) {
     }
   }
 
-  /** Resolves to the settled alert when its turn has come and playback has started. */
+  /** Resolves to the settled alert when it has been dequeued and playback has started. */
   function enqueueAlert(alert) {
     const now = clock.getMonotonicTime();
     recentStarts = recentStarts.filter(

@@ -25,7 +25,7 @@ export function createPlaybackTimer({ adapters, store }) {
       return;
     }
     const playback = { segments, startTime: clock.getMonotonicTime() };
-    // A contact's call pattern repeats while its sound goes on.
+    // A contact's call pattern repeats while its sound continues.
     const soundDurationMs = isRingRepeated
       ? 0
       : getSoundDurationMs(store.getState().uploadedSounds, soundId);

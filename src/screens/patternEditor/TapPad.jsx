@@ -15,8 +15,8 @@ import { createStylesHook } from '../../hooks/useStyles';
 import { CARD_RADIUS, PILL_RADIUS } from '../../theme';
 
 const MAX_HALO_SIZE = 172;
-// A finger drifts during a long hold; the default of 10 dp would end the pulse.
-const MAX_FINGER_TRAVEL = 200;
+// The pointer moves during a long hold; the default of 10 dp would end the pulse.
+const MAX_POINTER_DISTANCE_DP = 200;
 // TalkBack users add pulses through these actions instead of holding the pad.
 const PULSE_MS_BY_ACTION = { activate: 150, longpress: 500 };
 
@@ -37,7 +37,7 @@ export function TapPad({
   const gesture = useLongPressGesture({
     enabled: !isFull,
     minDuration: 0,
-    maxDistance: MAX_FINGER_TRAVEL,
+    maxDistance: MAX_POINTER_DISTANCE_DP,
     runOnJS: true,
     onBegin: onPressStart,
     onFinalize: onPressEnd,
