@@ -8,6 +8,10 @@ const PRESENTATION = [
   '**/theme',
 ];
 const REACT = ['react', 'react-*', '@react-*'];
+const ZUSTAND_REACT_BINDING = {
+  name: 'zustand',
+  message: 'This entry point imports React. Use zustand/vanilla.',
+};
 const RXJS_TIMERS = [
   'asyncScheduler',
   'auditTime',
@@ -41,7 +45,7 @@ const TIMER_GLOBALS = [
   'setTimeout',
 ].map(name => ({ name, message: TIMER_MESSAGE }));
 
-function restrictImports(forbiddenPatterns) {
+function restrictImports(forbiddenPatterns, forbiddenPaths = []) {
   return {
     'no-restricted-imports': [
       'error',
@@ -56,6 +60,7 @@ function restrictImports(forbiddenPatterns) {
             name,
             message: 'Metro does not tree-shake. Import from a subpath.',
           })),
+          ...forbiddenPaths,
         ],
         patterns: [
           {
@@ -101,7 +106,10 @@ module.exports = {
     },
     {
       files: ['src/application/**'],
-      rules: restrictImports([...ADAPTERS, ...PRESENTATION, ...REACT]),
+      rules: restrictImports(
+        [...ADAPTERS, ...PRESENTATION, ...REACT],
+        [ZUSTAND_REACT_BINDING],
+      ),
     },
     {
       files: ['src/domain/**'],
