@@ -7,6 +7,7 @@ import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
 import { DetailText } from '../../components/Text';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { ArrivalHighlight } from './ArrivalHighlight';
 import { OUTCOME_TONES, useEventDescription } from './useEventDescription';
 
 const SOURCE_ICONS = {
@@ -28,34 +29,37 @@ export const EventRow = memo(function EventRowContent({ event, onSelect }) {
     t(`targets.${target}.label`),
   ];
   return (
-    <Row
-      leading={
-        app ? (
-          <AppIcon iconUri={app.iconUri} />
-        ) : (
-          <IconTile icon={SOURCE_ICONS[source]} />
-        )
-      }
-      title={title}
-      titleLineCount={1}
-      subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
-        <View style={styles.result}>
-          <StatusPill
-            tone={OUTCOME_TONES[outcome]}
-            label={t(`outcomes.${outcome}`)}
-          />
-          <DetailText>{formatTime(at)}</DetailText>
-        </View>
-      }
-      onPress={() => onSelect(event)}
-    >
-      {reason && (
-        <DetailText color={outcome === 'failed' ? 'error' : 'warning'}>
-          {t(`reasons.${reason}.label`)}
-        </DetailText>
-      )}
-    </Row>
+    <View>
+      <ArrivalHighlight eventTime={at} />
+      <Row
+        leading={
+          app ? (
+            <AppIcon iconUri={app.iconUri} />
+          ) : (
+            <IconTile icon={SOURCE_ICONS[source]} />
+          )
+        }
+        title={title}
+        titleLineCount={1}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={
+          <View style={styles.result}>
+            <StatusPill
+              tone={OUTCOME_TONES[outcome]}
+              label={t(`outcomes.${outcome}`)}
+            />
+            <DetailText>{formatTime(at)}</DetailText>
+          </View>
+        }
+        onPress={() => onSelect(event)}
+      >
+        {reason && (
+          <DetailText color={outcome === 'failed' ? 'error' : 'warning'}>
+            {t(`reasons.${reason}.label`)}
+          </DetailText>
+        )}
+      </Row>
+    </View>
   );
 });
 
