@@ -116,6 +116,16 @@ describe('mergeSlice', () => {
     );
   });
 
+  it('keeps the newest 500 history events', () => {
+    const storedEvents = Array.from({ length: 500 }, (_, id) => ({ id }));
+    const newEvent = { id: 'new' };
+
+    expect(mergeSlice('history', storedEvents, [newEvent])).toEqual([
+      newEvent,
+      ...storedEvents.slice(0, 499),
+    ]);
+  });
+
   it('replaces only the stored fields that changed', () => {
     const storedSettings = getStoredValue('settings');
     const currentSettings = { ...DEFAULT_STORED_STATE.settings, delaySec: 9 };

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
+import { MAX_HISTORY_LENGTH } from './history';
 import * as schemas from './schemas';
 
 const FORMAT_VERSION = 1;
 
 /** A slice of records. Each is validated alone, so an invalid one loses no other. */
-function defineListSlice(recordSchema, keyField) {
+function defineListSlice(recordSchema, keyField, maxMergedLength = Infinity) {
   return {
     defaultValue: [],
     containerSchema: v.array(v.unknown()),
@@ -22,7 +23,7 @@ function defineListSlice(recordSchema, keyField) {
       return [
         ...currentRecords,
         ...storedRecords.filter(record => !currentKeys.has(record[keyField])),
-      ];
+      ].slice(0, maxMergedLength);
     },
   };
 }
@@ -57,7 +58,11 @@ const SLICES = {
   contactRules: defineListSlice(schemas.contactRuleSchema, 'contactKey'),
   customPatterns: defineListSlice(schemas.customPatternSchema, 'id'),
   uploadedSounds: defineListSlice(schemas.uploadedSoundSchema, 'id'),
-  history: defineListSlice(schemas.historyEventSchema, 'id'),
+  history: defineListSlice(
+    schemas.historyEventSchema,
+    'id',
+    MAX_HISTORY_LENGTH,
+  ),
   repeats: defineListSlice(schemas.repeatSchema, 'key'),
   fingerprints: defineListSlice(schemas.fingerprintSchema, 'key'),
   notifyingApps: defineListSlice(schemas.notifyingAppSchema, 'packageName'),
