@@ -2,6 +2,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
   testEnvironment: '<rootDir>/test/environment.js',
   testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
   // With an empty cache, the first render transforms much of React Native.
