@@ -39,6 +39,7 @@ export function createAlert(state, fields) {
     obeysQuietHours: true,
     bypassesDnd: false,
     callSignal: null,
+    repeatSignal: null,
     isRingRepeated: false,
     outcome: null,
     reason: null,

@@ -1,6 +1,9 @@
 import { isMuted } from './mute';
 import { isWithinQuietHours } from './quietHours';
 
+/** The reason of a repeat that was stopped while it waited. Such an alert is never logged. */
+export const REPEAT_STOPPED = 'repeatStopped';
+
 const SOURCES_NEEDING_ACCESS = ['notification', 'repeat', 'call'];
 
 /** Returns the code of the first condition that suppresses `alert` at `now`, or null. */
@@ -8,6 +11,9 @@ export function findSuppressionReason(alert, state, { now, isDndActive }) {
   const { isAccessGranted, mute, settings } = state;
   if (!alert.isSuppressible) {
     return null;
+  }
+  if (alert.repeatSignal?.aborted) {
+    return REPEAT_STOPPED;
   }
   if (!isAccessGranted && SOURCES_NEEDING_ACCESS.includes(alert.source)) {
     return 'accessRevoked';

@@ -2,8 +2,9 @@ import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import { catchError, firstValueFrom, map, mergeMap, of, tap } from 'rxjs';
 import { applyWatchFallback, failAlert, isSettled } from '../../domain/alert';
 import { NO_RULE } from '../../domain/ruleResolution';
+import { REPEAT_STOPPED } from '../../domain/suppression';
 import { applyWatchModes, needsWatchStatus } from '../../domain/watchModes';
-import { applyCurrentSuppression, REPEAT_STOPPED } from './suppressionCheck';
+import { applyCurrentSuppression } from './suppressionCheck';
 
 const UNLOGGED_REASONS = [NO_RULE, REPEAT_STOPPED];
 

@@ -1,9 +1,6 @@
 import { suppressAlert } from '../../domain/alert';
 import { findSuppressionReason } from '../../domain/suppression';
 
-/** The reason of a repeat that was stopped while it waited. Such an alert is never logged. */
-export const REPEAT_STOPPED = 'repeatStopped';
-
 /** An unknown state counts as off, because the alternative loses the alert. */
 export function isDndActive({ notificationListener, logger }) {
   try {
@@ -16,9 +13,6 @@ export function isDndActive({ notificationListener, logger }) {
 
 /** Returns what suppresses `alert` at this instant, or null. */
 export function findCurrentSuppression({ adapters, store }, alert) {
-  if (alert.repeatSignal?.aborted) {
-    return REPEAT_STOPPED;
-  }
   return findSuppressionReason(alert, store.getState(), {
     now: adapters.clock.getTime(),
     isDndActive: isDndActive(adapters),
