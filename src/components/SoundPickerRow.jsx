@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../hooks/useFeedback';
-import { useConnectionState, useServices, useStore } from '../hooks/useRuntime';
+import { useHasWatch, useServices, useStore } from '../hooks/useRuntime';
 import { useSound, useSounds } from '../hooks/useSounds';
 import { useTimeFormat } from '../hooks/useTimeFormat';
 import { BottomSheet } from './BottomSheet';
@@ -59,7 +59,7 @@ export function SoundPickerRow({
 }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const hasWatch = useConnectionState() !== 'notPaired';
+  const hasWatch = useHasWatch();
   const sound = useSound(soundId);
   return (
     <>

@@ -28,3 +28,7 @@ export function useIsAdvancedMode() {
 export function useConnectionState() {
   return useStore(state => state.watch.connectionState);
 }
+
+export function useHasWatch() {
+  return useConnectionState() !== 'notPaired';
+}

@@ -1,3 +1,5 @@
+import { DEFAULT_LANGUAGE } from '../../domain/language';
+
 /** State that mirrors the phone or the running process and is never stored. */
 export const DEFAULT_VOLATILE_STATE = {
   isHydrated: false,
@@ -11,7 +13,7 @@ export const DEFAULT_VOLATILE_STATE = {
   appsStatus: 'loading',
   power: { canScheduleExactAlarms: true, isBatteryRestricted: false },
   /** The language in use, with the setting `system` resolved. */
-  language: 'en',
+  language: DEFAULT_LANGUAGE,
   is24HourFormat: true,
   isSpeechAvailable: true,
   isPurchasePending: false,

@@ -3,11 +3,11 @@ import { Card, CardContent } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { DetailText } from '../../components/Text';
 import { TARGETS } from '../../domain/schemas';
-import { useConnectionState } from '../../hooks/useRuntime';
+import { useHasWatch } from '../../hooks/useRuntime';
 
 export function TargetCard({ rule, onChange }) {
   const { t } = useTranslation();
-  const hasWatch = useConnectionState() !== 'notPaired';
+  const hasWatch = useHasWatch();
   return (
     <Card title={t('appRule.playOn')}>
       <CardContent>

@@ -9,7 +9,7 @@ import { findAppRule } from '../../domain/appRules';
 import { useFeedback } from '../../hooks/useFeedback';
 import { usePattern } from '../../hooks/usePatterns';
 import {
-  useConnectionState,
+  useHasWatch,
   useEffectiveState,
   useStore,
 } from '../../hooks/useRuntime';
@@ -20,7 +20,7 @@ function useRuleSummary(rule, globalPatternId) {
   const { t } = useTranslation();
   const pattern = usePattern(rule?.enabled ? rule.patternId : globalPatternId);
   const sound = useSound(rule?.soundId);
-  const hasWatch = useConnectionState() !== 'notPaired';
+  const hasWatch = useHasWatch();
 
   if (rule?.enabled) {
     const target =

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { ScrollScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { useConnectionState, useServices } from '../../hooks/useRuntime';
+import { useHasWatch, useServices } from '../../hooks/useRuntime';
 import { useSetupChecks } from '../../hooks/useSetupChecks';
 import { useTask } from '../../hooks/useTask';
 import { CheckRow } from './CheckRow';
@@ -35,7 +35,7 @@ export function SetupCheckScreen({ navigation }) {
   const { t } = useTranslation();
   const { setupCheck } = useServices();
   const { checks, failingChecks } = useSetupChecks();
-  const hasWatch = useConnectionState() !== 'notPaired';
+  const hasWatch = useHasWatch();
   const [report, setReport] = useState(null);
   const [sendTest, isSending] = useTask(async () =>
     setReport(await setupCheck.sendTestNotification()),
