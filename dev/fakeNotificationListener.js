@@ -1,7 +1,7 @@
 import { flushMicrotasks } from './flushMicrotasks';
 
 /** Returns a notification whose omitted flags are false and other omitted fields empty. */
-export function createNotification(fields) {
+export function createNotification({ messages = [], ...fields }) {
   return {
     packageName: null,
     key: null,
@@ -12,7 +12,10 @@ export function createNotification(fields) {
     postedAt: null,
     eventTime: null,
     groupKey: null,
-    messages: [],
+    // Kotlin indexes and sorts them in the same way.
+    messages: messages
+      .map((message, index) => ({ ...message, index }))
+      .sort((first, second) => first.timestamp - second.timestamp),
     isGroupSummary: false,
     isOngoing: false,
     onlyAlertOnce: false,

@@ -12,7 +12,11 @@ const notificationSchema = v.object({
   eventTime: v.nullish(v.number(), 0),
   groupKey: v.nullable(v.string()),
   messages: v.array(
-    v.object({ timestamp: v.number(), senderName: v.nullable(v.string()) }),
+    v.object({
+      index: v.number(),
+      timestamp: v.number(),
+      senderName: v.nullable(v.string()),
+    }),
   ),
   isGroupSummary: v.boolean(),
   isOngoing: v.boolean(),

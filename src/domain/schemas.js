@@ -215,6 +215,7 @@ export const fingerprintSchema = v.object({
   eventTime: epochMsSchema,
   digest: v.number(),
   newestMessageTime: v.nullable(epochMsSchema),
+  lastMessageTime: v.optional(epochMsSchema),
 });
 
 export const notifyingAppSchema = v.object({ packageName: idSchema });

@@ -67,6 +67,7 @@ export function createFingerprintCache(store) {
   }
 
   return {
+    findFingerprint,
     recordIfNew,
     saveFingerprint,
     deleteFingerprint,

@@ -59,8 +59,9 @@ export function startNotificationPipeline(context, { calls, repeats, speech }) {
     }
   }
 
-  async function handlePost({ notification, monotonicTime }) {
-    const alert = await deliverPost(notification, monotonicTime);
+  async function handlePost(event) {
+    const notification = tracker.orderMessages(event.notification);
+    const alert = await deliverPost(notification, event.monotonicTime);
     if (alert === null) {
       return;
     }

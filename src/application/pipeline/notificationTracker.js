@@ -1,3 +1,4 @@
+import { orderMessagesByArrival } from '../../domain/fingerprint';
 import { isChat, isStatusNotification } from '../../domain/notification';
 import { setMostRecent } from './boundedMap';
 import { createFingerprintCache } from './fingerprintCache';
@@ -138,6 +139,12 @@ export function createNotificationTracker(store) {
     recordRemoval,
     removeAbsentKeys,
     hasRecentChild,
+    /** Compares with the key's previous post, so it must precede `acceptPost`. */
+    orderMessages: notification =>
+      orderMessagesByArrival(
+        notification,
+        fingerprints.findFingerprint(notification.key),
+      ),
     isActive: key => getKeyState(key).isActive,
     /** Returns a signal that aborts when the call of `key` stops ringing, or null without a call. */
     getCallSignal: key => getKeyState(key).callController?.signal ?? null,
